@@ -1,0 +1,72 @@
+import {TZDate} from '@date-fns/tz';
+import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {startOfISOWeek} from 'date-fns/startOfISOWeek';
+
+/** A calendar date as `YYYY-MM-DD`. It has no zone and compares as text. */
+export type CalendarDate = string;
+
+/** A `Date`, an ISO 8601 string with an offset, or epoch milliseconds. */
+export type Instant = Date | string | number;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';
+
+/** Formats `instant` as seen in `timezone`, with a date-fns `pattern`. */
+export const formatInstant = (
+  instant: Instant,
+  timezone: string,
+  pattern: string,
+): string => format(new TZDate(new Date(instant), timezone), pattern);
+
+/** Formats `date` with a date-fns `pattern`, identically in every zone. */
+export const formatCalendarDate = (
+  date: CalendarDate,
+  pattern: string,
+): string => format(parseISO(date), pattern);
+
+/** Returns the date on which `instant` falls in `timezone`. */
+export const getCalendarDate = (
+  instant: Instant,
+  timezone: string,
+): CalendarDate => formatInstant(instant, timezone, CALENDAR_DATE_PATTERN);
+
+export const addCalendarDays = (
+  date: CalendarDate,
+  dayCount: number,
+): CalendarDate =>
+  format(addDays(parseISO(date), dayCount), CALENDAR_DATE_PATTERN);
+
+/** Returns `endDate` minus `startDate`, in days. */
+export const countDaysBetween = (
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): number => differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+
+/** Returns the Monday of the week that contains `date`. */
+export const getWeekStart = (date: CalendarDate): CalendarDate =>
+  format(startOfISOWeek(parseISO(date)), CALENDAR_DATE_PATTERN);
+
+/** Returns the instant at which clocks in `timezone` show `time` (`HH:mm`) on `date`. */
+export const getZonedInstant = (
+  date: CalendarDate,
+  time: string,
+  timezone: string,
+): Date => {
+  const fields = new Date(`${date}T${time}Z`);
+  const zonedDate = new TZDate(
+    fields.getUTCFullYear(),
+    fields.getUTCMonth(),
+    fields.getUTCDate(),
+    fields.getUTCHours(),
+    fields.getUTCMinutes(),
+    timezone,
+  );
+  return new Date(zonedDate.getTime());
+};

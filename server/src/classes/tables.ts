@@ -1,0 +1,1 @@
+export type ClassTables = Record<never, never>;

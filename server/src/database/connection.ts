@@ -1,0 +1,58 @@
+import {userInfo} from 'node:os';
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import pg from 'pg';
+import type {Tables} from './tables';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** The query builder, on the pool or inside a transaction. */
+export type Queryable = Kysely<Tables>;
+
+export interface Database {
+  url: string;
+  db: Queryable;
+  /** For named prepared statements on hot paths, which Kysely does not support. */
+  pool: pg.Pool;
+}
+
+// pg otherwise reads $USER, which service managers and containers leave unset.
+pg.defaults.user ??= userInfo().username;
+
+/** Makes rows match the contract: dates and instants as ISO text, bigint and numeric as numbers. */
+const createTypeParsers = (): pg.CustomTypesConfig => {
+  const {DATE, TIMESTAMPTZ, INT8, NUMERIC} = pg.types.builtins;
+  const parseTimestamp: (text: string) => Date =
+    pg.types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, (text: string) => text);
+  parsers.setTypeParser(TIMESTAMPTZ, (text: string) =>
+    parseTimestamp(text).toISOString(),
+  );
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
+  return parsers;
+};
+
+/**
+ * A lost connection rejects the query in flight and leaves the pool by itself.
+ * It also emits `error`, which would end the process without a listener.
+ */
+const ignoreConnectionError = (): void => {};
+
+/** Opens a pool to `url`. Close it with `pool.end()`. */
+export const connectDatabase = (url: string, poolSize = 4): Database => {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', client => client.on('error', ignoreConnectionError));
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+  return {url, db, pool};
+};

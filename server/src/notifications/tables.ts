@@ -1,0 +1,29 @@
+import type {
+  DeviceToken,
+  Notification,
+  NotificationPrefs,
+} from '@chalkspot/core/notifications/contract';
+import type {Generated, GeneratedAlways} from 'kysely';
+import type {InstantColumn} from '../database/columns';
+
+export interface NotificationTables {
+  notifications: {
+    id: Generated<string>;
+    sequenceNumber: GeneratedAlways<number>;
+    memberId: string;
+    type: Notification['type'];
+    title: string;
+    body: string;
+    link: string | null;
+    readAt: InstantColumn | null;
+    createdAt: InstantColumn;
+  };
+  notificationPrefs: NotificationPrefs;
+  devices: DeviceToken & {authSessionId: string; memberId: string};
+  pushMessages: {
+    id: Generated<string>;
+    authSessionId: string;
+    notificationId: string | null;
+    alert: boolean;
+  };
+}
