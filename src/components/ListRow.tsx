@@ -1,0 +1,84 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../theme';
+import Card from './Card';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Content at the end of the pressable area, such as an amount, a pill or a chevron. */
+  trailing?: ReactNode;
+  /** A control beside the pressable area. It wraps below when the row is too narrow. */
+  action?: ReactNode;
+  /** Content below the row, inside its card. */
+  footer?: ReactNode;
+  isTinted?: boolean;
+  onPress?(): void;
+}
+
+/** A card with a title. `children` go under the subtitle. */
+const ListRow = ({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  footer,
+  isTinted,
+  onPress,
+  children,
+}: PropsWithChildren<Props>): React.JSX.Element => {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="heading">{title}</Text>
+        {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+        {children}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <Card isTinted={isTinted}>
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable
+            onPress={() => onPress()}
+            hitSlop={spacing.sm}
+            style={styles.content}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {action}
+      </View>
+      {footer}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: {flex: 1, gap: 3},
+});
+
+export default ListRow;

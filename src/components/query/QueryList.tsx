@@ -1,0 +1,137 @@
+import {FlashList} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import Button from '../Button';
+import EmptyState, {type EmptyStateProps} from '../EmptyState';
+import {scrollStyles} from '../ScrollContent';
+import SectionHeader, {type SectionHeaderProps} from '../SectionHeader';
+import {useBottomPadding} from '../useBottomPadding';
+import LastUpdated from './LastUpdated';
+import QueryFallback from './QueryFallback';
+import type {PagingStatus, QueryStatus} from './queryStatus';
+import Spinner from './Spinner';
+import {useQueryRefresh} from './useQueryRefresh';
+
+type ListQuery = QueryStatus & Partial<PagingStatus>;
+
+interface Props<Item> {
+  query: ListQuery;
+  items: readonly Item[];
+  getKey(item: Item): string;
+  /** Rows are recycled, so they must not keep state that belongs to one item. */
+  renderItem(item: Item): ReactElement;
+  /** A header is drawn above each item whose section title differs from the previous item's. */
+  getSection?(item: Item): SectionHeaderProps;
+  empty: EmptyStateProps;
+  /** Content that scrolls with the list, above it, in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Returns the handler for the end of the list. It defers the next page until a refresh in flight has finished. */
+const useNextPageLoader = ({
+  hasNextPage,
+  isFetching,
+  fetchNextPage,
+}: ListQuery): (() => void) => {
+  const [isEndReached, setIsEndReached] = useState(false);
+  useEffect(() => {
+    if (isEndReached && !isFetching) {
+      setIsEndReached(false);
+      if (hasNextPage) {
+        fetchNextPage?.();
+      }
+    }
+  }, [isEndReached, isFetching, hasNextPage, fetchNextPage]);
+  return () => setIsEndReached(true);
+};
+
+/** The scrolling body of a screen that lists a query, with its states, paging and pull-to-refresh. */
+const QueryList = <Item,>({
+  query,
+  items,
+  getKey,
+  renderItem,
+  getSection,
+  empty,
+  header,
+  footer,
+}: Props<Item>): React.JSX.Element => {
+  const {t} = useTranslation();
+  const paddingBottom = useBottomPadding();
+  const refreshProps = useQueryRefresh(query);
+  const loadNextPage = useNextPageLoader(query);
+  const hasData = query.data !== undefined || items.length > 0;
+
+  const renderRow = ({
+    item,
+    index,
+  }: {
+    item: Item;
+    index: number;
+  }): ReactElement => {
+    const section = getSection?.(item);
+    const previousItem = items[index - 1];
+    const startsSection =
+      previousItem === undefined ||
+      getSection?.(previousItem).title !== section?.title;
+    return (
+      <View style={styles.block}>
+        {section && startsSection && <SectionHeader {...section} />}
+        {renderItem(item)}
+      </View>
+    );
+  };
+
+  return (
+    <>
+      {hasData && <LastUpdated query={query} />}
+      <View style={scrollStyles.viewport}>
+        <FlashList
+          {...refreshProps}
+          data={items}
+          keyExtractor={getKey}
+          renderItem={renderRow}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
+          keyboardShouldPersistTaps="handled"
+          // Anchoring to the first visible row would hide new rows and jump when a filter changes.
+          maintainVisibleContentPosition={{disabled: true}}
+          contentContainerStyle={[scrollStyles.content, {paddingBottom}]}
+          ListHeaderComponent={
+            header ? <View style={styles.block}>{header}</View> : null
+          }
+          ListEmptyComponent={
+            hasData ? (
+              <EmptyState {...empty} />
+            ) : (
+              <QueryFallback query={query} />
+            )
+          }
+          ListFooterComponent={
+            <View style={styles.block}>
+              {query.isFetchingNextPage && <Spinner />}
+              {query.isFetchNextPageError && !query.isFetching && (
+                <Button
+                  variant="secondary"
+                  label={t('common.loadMore')}
+                  needsConnection
+                  onPress={loadNextPage}
+                />
+              )}
+              {footer}
+            </View>
+          }
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: {gap: spacing.gap, paddingBottom: spacing.gap},
+});
+
+export default QueryList;

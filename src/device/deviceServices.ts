@@ -1,0 +1,20 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import type {Services} from '../services';
+import {API_URL, SENTRY_DSN} from './buildSettings';
+import {createConnectivity} from './connectivity';
+import {createCrashReporter} from './crashReporter';
+import {createFileService} from './files';
+import {createNotifier} from './notifier';
+import {createTokenVault} from './tokenVault';
+
+export const createDeviceServices = (): Services => ({
+  crashReporter: createCrashReporter(SENTRY_DSN),
+  apiUrl: API_URL,
+  httpAdapter: axios.getAdapter('xhr'),
+  storage: createAsyncStorage('chalkspot'),
+  tokenVault: createTokenVault(),
+  connectivity: createConnectivity(),
+  notifier: createNotifier(),
+  files: createFileService(),
+});

@@ -1,0 +1,20 @@
+import {createInstance, type i18n as I18n} from 'i18next';
+import {en} from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+export const createI18n = (): I18n => {
+  const i18n = createInstance();
+  i18n.init({
+    lng: 'en',
+    resources: {en: {translation: en}},
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would show up literally.
+    interpolation: {escapeValue: false},
+  });
+  return i18n;
+};

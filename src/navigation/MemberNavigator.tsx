@@ -1,0 +1,43 @@
+import {useEffect} from 'react';
+import {useSession} from '../contexts/SessionContext';
+import {useIsLapsed} from '../queries/membership';
+import LapsedHome from '../screens/more/LapsedHome';
+import {startMemberTasks} from '../tasks/memberTasks';
+import {billingScreens, fileScreens} from './billingScreens';
+import {Stack, STACK_OPTIONS} from './stack';
+import Tabs from './Tabs';
+import {useIncomingLinks} from './useIncomingLinks';
+import {loggerScreens} from './workoutScreens';
+
+const TabsWithLinks = (): React.JSX.Element => {
+  useIncomingLinks();
+  return <Tabs />;
+};
+
+const MemberNavigator = (): React.JSX.Element => {
+  const session = useSession();
+  const isLapsed = useIsLapsed();
+  useEffect(
+    () => (isLapsed ? undefined : startMemberTasks(session)),
+    [session, isLapsed],
+  );
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {isLapsed ? (
+        <Stack.Group navigationKey="lapsed">
+          <Stack.Screen name="LapsedHome" component={LapsedHome} />
+          {billingScreens}
+          {fileScreens}
+        </Stack.Group>
+      ) : (
+        <Stack.Group navigationKey="active">
+          <Stack.Screen name="Tabs" component={TabsWithLinks} />
+          {loggerScreens}
+          {fileScreens}
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+};
+
+export default MemberNavigator;

@@ -1,0 +1,38 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {LocalFile} from './services/files';
+
+/** The screens of a tab's stack, which keep the tab bar in view. */
+export type TabStackParams = {
+  Home: undefined;
+  Classes: {view?: 'schedule' | 'upcoming' | 'past'} | undefined;
+  Workouts: undefined;
+  Activity: undefined;
+  More: undefined;
+  ClassDetail: {id: string};
+  BookingDetail: {id: string};
+  /** Reviews the gym when there are no params. */
+  Review: {sessionId: string; className: string} | undefined;
+  Billing: {view?: 'invoices' | 'wallet'} | undefined;
+  Invoice: {id: string};
+  Statement: undefined;
+};
+
+export type TabParams = Record<
+  'HomeTab' | 'ClassesTab' | 'WorkoutsTab' | 'ActivityTab' | 'MoreTab',
+  NavigatorScreenParams<TabStackParams> | undefined
+>;
+
+/** The screens of the root stack, which cover the tab bar. */
+export type RootStackParams = {
+  WorkoutLogger: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  LapsedHome: undefined;
+  PdfViewer: {title: string; file: LocalFile};
+};
+
+/** Every route name. A navigation action bubbles up to the navigator that has it. */
+export type RouteParams = TabStackParams & TabParams & RootStackParams;
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;

@@ -1,0 +1,3 @@
+const FailedPaymentNotice = (): null => null;
+
+export default FailedPaymentNotice;

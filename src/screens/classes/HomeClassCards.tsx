@@ -1,0 +1,3 @@
+const HomeClassCards = (): null => null;
+
+export default HomeClassCards;

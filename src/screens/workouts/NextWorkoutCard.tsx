@@ -1,0 +1,3 @@
+const NextWorkoutCard = (): null => null;
+
+export default NextWorkoutCard;

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  setMemberId(memberId: string | null): void;
+  reportError(error: unknown): void;
+}

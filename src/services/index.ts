@@ -1,0 +1,19 @@
+import type {AxiosAdapter} from 'axios';
+import type {Connectivity} from './connectivity';
+import type {CrashReporter} from './crashReporter';
+import type {FileService} from './files';
+import type {Notifier} from './push';
+import type {KeyValueStorage} from './storage';
+import type {TokenVault} from './tokenVault';
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  storage: KeyValueStorage;
+  tokenVault: TokenVault;
+  connectivity: Connectivity;
+  notifier: Notifier;
+  files: FileService;
+  crashReporter: CrashReporter;
+}

@@ -1,0 +1,13 @@
+export type RunSerially = <Result>(
+  operation: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that starts each operation after the previous one has settled. */
+export const createSerialQueue = (): RunSerially => {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  return operation => {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  };
+};

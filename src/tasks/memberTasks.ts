@@ -1,0 +1,13 @@
+import type {Unsubscribe} from '../services/unsubscribe';
+import {startClassTasks} from './classes/classTasks';
+import type {MemberSession} from './memberSession';
+import {combineUnsubscribes} from './syncTriggers';
+import {startWorkoutTasks} from './workouts/workoutTasks';
+
+/** Starts the work that runs while the app is open and the membership is not lapsed. */
+export const startMemberTasks = (session: MemberSession): Unsubscribe =>
+  combineUnsubscribes([
+    session.push.register(),
+    startClassTasks(session),
+    startWorkoutTasks(session),
+  ]);

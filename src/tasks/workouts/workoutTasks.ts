@@ -1,0 +1,6 @@
+import type {Unsubscribe} from '../../services/unsubscribe';
+import type {MemberSession} from '../memberSession';
+import {combineUnsubscribes} from '../syncTriggers';
+
+export const startWorkoutTasks = (_session: MemberSession): Unsubscribe =>
+  combineUnsubscribes([]);
