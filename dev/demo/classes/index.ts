@@ -1,0 +1,3 @@
+import type {DemoArea} from '../demo';
+
+export const classesDemo: DemoArea = {seed: async () => {}, actions: []};

@@ -1,0 +1,3 @@
+import type {DemoArea} from '../demo';
+
+export const workoutsDemo: DemoArea = {seed: async () => {}, actions: []};

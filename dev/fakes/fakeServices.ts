@@ -1,0 +1,68 @@
+import {createStore} from 'zustand/vanilla';
+import type {Services} from '../../src/services';
+import type {LocalFile} from '../../src/services/files';
+import type {TokenVault} from '../../src/services/tokenVault';
+import {createMemoryStorage} from '../../src/stores/memoryStorage';
+import {createFakeApi, type FakeApi} from './fakeApi';
+import {createFakeNotifier, type FakeNotifier} from './fakeNotifier';
+import {addDefaultFixtures} from './fixtures';
+
+/** In-memory services for Jest. Reuse one instance across runtimes to simulate a restart. */
+export interface FakeServices extends Services {
+  api: FakeApi;
+  notifier: FakeNotifier;
+  sharedFiles: LocalFile[];
+  reportedErrors: unknown[];
+  setConnected(isConnected: boolean): void;
+}
+
+const createMemoryVault = (): TokenVault => {
+  const secretStore = createStore<string | null>(() => null);
+  return {
+    readSecret: async () => secretStore.getState(),
+    writeSecret: async secret => secretStore.setState(secret),
+    clearSecret: async () => secretStore.setState(null),
+  };
+};
+
+export const createFakeServices = (): FakeServices => {
+  const api = createFakeApi();
+  addDefaultFixtures(api);
+  const connectionStore = createStore<boolean>(() => true);
+  const sharedFiles: LocalFile[] = [];
+  const reportedErrors: unknown[] = [];
+  return {
+    api,
+    sharedFiles,
+    reportedErrors,
+    setConnected: isConnected => {
+      api.faults.failure = isConnected ? 'none' : 'unreachable';
+      connectionStore.setState(isConnected);
+    },
+    apiUrl: 'http://localhost',
+    httpAdapter: api.adapter,
+    storage: createMemoryStorage(),
+    tokenVault: createMemoryVault(),
+    connectivity: {
+      subscribe: listener => {
+        listener(connectionStore.getState());
+        return connectionStore.subscribe(listener);
+      },
+    },
+    notifier: createFakeNotifier(),
+    files: {
+      downloadFile: async ({url, fileName, mimeType}) => ({
+        statusCode: 200,
+        file: {uri: url, fileName, mimeType},
+      }),
+      shareFile: async file => {
+        sharedFiles.push(file);
+      },
+      removeAllFiles: async () => {},
+    },
+    crashReporter: {
+      setMemberId: () => {},
+      reportError: error => reportedErrors.push(error),
+    },
+  };
+};

@@ -1,0 +1,3 @@
+import {buildBrowserApp} from '../../dev/harness/appPreview';
+
+export default buildBrowserApp;
