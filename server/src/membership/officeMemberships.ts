@@ -3,6 +3,7 @@ import type {
   OfficeMembership,
 } from '@chalkspot/core/membership/contract';
 import type {GymCaller} from '../auth/callers';
+import {releaseUncoveredBookings} from '../classes/cover';
 import type {Queryable} from '../database/connection';
 import {assertBranchesInGym} from '../gyms/gyms';
 import {createNotFoundError} from '../http/errors';
@@ -12,15 +13,16 @@ import {listMemberships, lockMemberships} from './memberships';
 /** Applies the consequences of a change to one term, and returns that term. */
 const completeMembershipChange = async (
   transaction: Queryable,
-  {today}: GymCaller,
+  caller: GymCaller,
   memberId: string,
   membershipId: string,
 ): Promise<Membership> => {
-  const terms = await listMemberships(transaction, memberId, today);
+  const terms = await listMemberships(transaction, memberId, caller.today);
   const changedTerm = terms.find(term => term.id === membershipId);
   if (!changedTerm) {
     throw createNotFoundError('membership');
   }
+  await releaseUncoveredBookings(transaction, caller, memberId);
   await requestDeviceSync(transaction, memberId);
   return changedTerm;
 };
