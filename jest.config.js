@@ -10,9 +10,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   // These packages ship ES modules or JSX.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@shopify/flash-list|standard-navigation|uuid))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@formatjs|@shopify/flash-list|standard-navigation|uuid))',
   ],
-  fakeTimers: {enableGlobally: true},
   testTimeout: 60_000,
   maxWorkers: 2,
 };

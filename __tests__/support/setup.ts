@@ -7,6 +7,7 @@ jest.mock(
 delete Intl.RelativeTimeFormat;
 delete Intl.ListFormat;
 
+// Installed after the imports: Jest's fake Date cannot be subclassed, which date-fns does for zones.
 beforeEach(() => {
-  jest.setSystemTime(new Date('2027-01-07T09:00:00Z'));
+  jest.useFakeTimers({now: new Date('2027-01-07T09:00:00Z')});
 });
