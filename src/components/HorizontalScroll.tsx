@@ -1,10 +1,14 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../theme';
 
 /** A row that scrolls sideways, extending through the screen's side padding. */
-const HorizontalScroll = ({children}: PropsWithChildren): React.JSX.Element => (
+const HorizontalScroll = ({
+  ref,
+  children,
+}: PropsWithChildren<{ref?: Ref<ScrollView>}>): React.JSX.Element => (
   <ScrollView
+    ref={ref}
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"

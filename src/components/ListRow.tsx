@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

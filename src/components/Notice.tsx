@@ -16,6 +16,8 @@ interface Props {
   tone: Tone;
   message: string;
   icon?: IconName;
+  /** The size for inside a card. */
+  isCompact?: boolean;
   onPress?(): void;
 }
 
@@ -23,15 +25,20 @@ const Notice = ({
   tone,
   message,
   icon = TONE_ICONS[tone],
+  isCompact,
   onPress,
 }: Props): React.JSX.Element => {
   const {text, fill} = toneColors[tone];
-  const noticeStyle = [styles.notice, {backgroundColor: fill}];
+  const noticeStyle = [
+    styles.notice,
+    isCompact && styles.compact,
+    {backgroundColor: fill},
+  ];
   const content = (
     <>
-      <Icon name={icon} color={text} />
+      <Icon name={icon} size={isCompact ? 20 : 24} color={text} />
       <Text
-        variant={onPress ? 'label' : 'body'}
+        variant={onPress || isCompact ? 'label' : 'body'}
         color={text}
         style={styles.message}>
         {message}
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     borderRadius: radii.card,
   },
+  compact: {gap: spacing.sm, paddingVertical: spacing.sm},
   message: {flex: 1},
 });
 

@@ -1,5 +1,5 @@
 import type {Ref} from 'react';
-import {ScrollView, type ScrollViewProps, StyleSheet} from 'react-native';
+import {ScrollView, type ScrollViewProps, StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import {useBottomPadding} from './useBottomPadding';
 
@@ -10,17 +10,19 @@ const ScrollContent = ({
 }: ScrollViewProps & {ref?: Ref<ScrollView>}): React.JSX.Element => {
   const paddingBottom = useBottomPadding();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...scrollProps}
-      style={scrollStyles.viewport}
-      contentContainerStyle={[
-        scrollStyles.content,
-        styles.stack,
-        {paddingBottom},
-        contentContainerStyle,
-      ]}
-    />
+    // The margins are on a wrapper, because a refreshControl is also given the ScrollView's style.
+    <View style={scrollStyles.viewport}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}
+        contentContainerStyle={[
+          scrollStyles.content,
+          styles.stack,
+          {paddingBottom},
+          contentContainerStyle,
+        ]}
+      />
+    </View>
   );
 };
 

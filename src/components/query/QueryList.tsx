@@ -23,7 +23,7 @@ interface Props<Item> {
   /** Rows are recycled, so they must not keep state that belongs to one item. */
   renderItem(item: Item): ReactElement;
   /** A header is drawn above each item whose section title differs from the previous item's. */
-  getSection?(item: Item): SectionHeaderProps;
+  getSection?(item: Item): SectionHeaderProps | undefined;
   empty: EmptyStateProps;
   /** Content that scrolls with the list, above it, in every state. */
   header?: ReactNode;
@@ -76,7 +76,7 @@ const QueryList = <Item,>({
     const previousItem = items[index - 1];
     const startsSection =
       previousItem === undefined ||
-      getSection?.(previousItem).title !== section?.title;
+      getSection?.(previousItem)?.title !== section?.title;
     return (
       <View style={styles.block}>
         {section && startsSection && <SectionHeader {...section} />}
