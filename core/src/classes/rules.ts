@@ -102,6 +102,9 @@ export const getCancelTerms = (booking: Booking, now: Date): CancelTerms => {
   return deadline && now > deadline ? 'late' : 'free';
 };
 
+export const canReviewBooking = ({status, rating}: Booking): boolean =>
+  status === 'attended' && rating === null;
+
 export const isUpcomingBooking = (booking: Booking, now: Date): boolean =>
   booking.cancelReason !== 'member' && now < getClassEnd(booking.session);
 

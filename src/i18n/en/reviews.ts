@@ -1,1 +1,18 @@
-export const reviews = {} as const;
+export const reviews = {
+  classTitle: 'Review',
+  gymTitle: 'Review the gym',
+  classQuestion: 'How was {{name}}?',
+  gymQuestion: 'How do you like {{name}}?',
+  rating: 'Rating',
+  stars_one: '{{count}} star',
+  stars_other: '{{count}} stars',
+  rated: 'You rated this {{rating}} out of {{maxRating}}',
+  text: 'Your review (optional)',
+  length: '{{length, number}} of {{maxLength, number}} characters',
+  audience: 'Your gym sees this with your name. Other members don’t.',
+  send: 'Send review',
+  sent: 'Thanks for your review.',
+  discardTitle: 'Discard this review?',
+  discard: 'Discard',
+  keep: 'Keep writing',
+} as const;
