@@ -1,6 +1,10 @@
+import type {WorkoutReport} from '@chalkspot/core/workouts/report';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {LocalFile} from './services/files';
+
+/** Which draft an editor works on: the open workout, or the correction of a saved one. */
+export type DraftSlot = 'active' | 'correction';
 
 /** The screens of a tab's stack, which keep the tab bar in view. */
 export type TabStackParams = {
@@ -16,6 +20,9 @@ export type TabStackParams = {
   Billing: {view?: 'invoices' | 'wallet'} | undefined;
   Invoice: {id: string};
   Statement: undefined;
+  Program: {id: string};
+  WorkoutDetail: {id: string};
+  ExerciseProgress: {exerciseId: string};
 };
 
 export type TabParams = Record<
@@ -26,6 +33,9 @@ export type TabParams = Record<
 /** The screens of the root stack, which cover the tab bar. */
 export type RootStackParams = {
   WorkoutLogger: undefined;
+  WorkoutCorrection: undefined;
+  WorkoutSummary: {report: WorkoutReport};
+  ExercisePicker: {slot: DraftSlot; swappedEntryId?: string};
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LapsedHome: undefined;
   PdfViewer: {title: string; file: LocalFile};

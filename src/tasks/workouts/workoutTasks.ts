@@ -1,6 +1,17 @@
 import type {Unsubscribe} from '../../services/unsubscribe';
 import type {MemberSession} from '../memberSession';
-import {combineUnsubscribes} from '../syncTriggers';
+import {combineUnsubscribes, subscribeToResume} from '../syncTriggers';
+import {startUploader} from '../uploads/uploader';
+import {startRestAlert} from './restAlert';
+import {startWorkoutPrefetch} from './workoutCache';
 
-export const startWorkoutTasks = (_session: MemberSession): Unsubscribe =>
-  combineUnsubscribes([]);
+export const startWorkoutTasks = (session: MemberSession): Unsubscribe =>
+  combineUnsubscribes([
+    startUploader(session),
+    startWorkoutPrefetch(session),
+    startRestAlert(session),
+    // The member may have left the app to free disk space.
+    ...Object.values(session.workouts.drafts).map(store =>
+      subscribeToResume(store.retryFailedWrite),
+    ),
+  ]);
