@@ -9,6 +9,7 @@ import {startMailbox} from './harness/mailbox';
 import {buildDatabaseUrl} from './harness/postgres';
 import {buildServerEnvironment} from './harness/testServer';
 import {createPanelApiPlugin} from './panel/panelApi';
+import {createCheckoutPlugin} from './payments/checkoutPlugin';
 import {buildApiProxy, viteConfig} from './viteConfig';
 
 const printLogins = (appUrl: string): void => {
@@ -38,7 +39,10 @@ await runCommand(async () => {
   const demo = await seedDemo(server, appUrl);
   const vite = await createServer(
     mergeConfig(viteConfig, {
-      plugins: [createPanelApiPlugin(demo, mailbox)],
+      plugins: [
+        createPanelApiPlugin(demo, mailbox),
+        createCheckoutPlugin(server.url),
+      ],
       server: {
         host: '127.0.0.1',
         port,

@@ -1,7 +1,9 @@
 import type {Services} from '../../src/services';
+import {checkout} from './standIns/checkout';
 import {fileService} from './standIns/files';
 import {connectivity, httpAdapter} from './standIns/network';
 import {createNotifier} from './standIns/notifier';
+import PdfView from './standIns/PdfView';
 import {storage, tokenVault} from './standIns/storage';
 
 export const createBrowserServices = (): Services => ({
@@ -12,6 +14,8 @@ export const createBrowserServices = (): Services => ({
   connectivity,
   notifier: createNotifier(),
   files: fileService,
+  PdfView,
+  checkout,
   crashReporter: {
     setMemberId: () => {},
     reportError: error => console.error(error),

@@ -5,6 +5,7 @@ import type {TokenVault} from '../../src/services/tokenVault';
 import {createMemoryStorage} from '../../src/stores/memoryStorage';
 import {createFakeApi, type FakeApi} from './fakeApi';
 import {createFakeNotifier, type FakeNotifier} from './fakeNotifier';
+import FakePdfView from './FakePdfView';
 import {addDefaultFixtures} from './fixtures';
 
 /** In-memory services for Jest. Reuse one instance across runtimes to simulate a restart. */
@@ -60,6 +61,8 @@ export const createFakeServices = (): FakeServices => {
       },
       removeAllFiles: async () => {},
     },
+    PdfView: FakePdfView,
+    checkout: {openCheckout: async () => 'awaitingConfirmation'},
     crashReporter: {
       setMemberId: () => {},
       reportError: error => reportedErrors.push(error),

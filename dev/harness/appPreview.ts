@@ -1,6 +1,7 @@
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {build, preview} from 'vite';
+import {createCheckoutPlugin} from '../payments/checkoutPlugin';
 import {buildApiProxy, viteConfig} from '../viteConfig';
 
 export interface AppPreview {
@@ -20,6 +21,7 @@ export const startAppPreview = async (
   const server = await preview({
     ...viteConfig,
     logLevel: 'silent',
+    plugins: [createCheckoutPlugin(serverUrl)],
     preview: {host: '127.0.0.1', port: 0, proxy: buildApiProxy(serverUrl)},
   });
   const {port} = (server.httpServer as Server).address() as AddressInfo;

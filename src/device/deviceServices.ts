@@ -2,10 +2,12 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {Services} from '../services';
 import {API_URL, SENTRY_DSN} from './buildSettings';
+import {createCheckout} from './checkout';
 import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crashReporter';
 import {createFileService} from './files';
 import {createNotifier} from './notifier';
+import PdfView from './PdfView';
 import {createTokenVault} from './tokenVault';
 
 export const createDeviceServices = (): Services => ({
@@ -17,4 +19,6 @@ export const createDeviceServices = (): Services => ({
   connectivity: createConnectivity(),
   notifier: createNotifier(),
   files: createFileService(),
+  PdfView,
+  checkout: createCheckout(),
 });

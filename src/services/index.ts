@@ -1,7 +1,10 @@
 import type {AxiosAdapter} from 'axios';
+import type {ComponentType} from 'react';
+import type {Checkout} from './billing';
 import type {Connectivity} from './connectivity';
 import type {CrashReporter} from './crashReporter';
 import type {FileService} from './files';
+import type {PdfViewProps} from './pdfView';
 import type {Notifier} from './push';
 import type {KeyValueStorage} from './storage';
 import type {TokenVault} from './tokenVault';
@@ -15,5 +18,7 @@ export interface Services {
   connectivity: Connectivity;
   notifier: Notifier;
   files: FileService;
+  PdfView: ComponentType<PdfViewProps>;
+  checkout: Checkout;
   crashReporter: CrashReporter;
 }

@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../services/unsubscribe';
+import {startBillingTasks} from './billing/billingTasks';
 import {startClassTasks} from './classes/classTasks';
 import type {MemberSession} from './memberSession';
 import {combineUnsubscribes} from './syncTriggers';
@@ -10,4 +11,5 @@ export const startMemberTasks = (session: MemberSession): Unsubscribe =>
     session.push.register(),
     startClassTasks(session),
     startWorkoutTasks(session),
+    startBillingTasks(session),
   ]);

@@ -2,6 +2,7 @@ import {auth} from './auth';
 import {billing} from './billing';
 import {classes} from './classes';
 import {common} from './common';
+import {documents} from './documents';
 import {home} from './home';
 import {membership} from './membership';
 import {more} from './more';
@@ -13,6 +14,7 @@ export const en = {
   billing,
   classes,
   common,
+  documents,
   home,
   membership,
   more,

@@ -7,6 +7,7 @@ import ScrollContent from '../../components/ScrollContent';
 import Text from '../../components/Text';
 import {useGym} from '../../queries/gyms';
 import SignOutButton from '../auth/SignOutButton';
+import BillingMenuRow from '../billing/BillingMenuRow';
 import MembershipCard from '../membership/MembershipCard';
 
 const LapsedHome = (): React.JSX.Element => {
@@ -26,6 +27,7 @@ const LapsedHome = (): React.JSX.Element => {
             <DetailRow label={t('more.contactEmail')} value={contactEmail} />
           )}
         </Card>
+        <BillingMenuRow />
         <SignOutButton />
       </ScrollContent>
     </Screen>

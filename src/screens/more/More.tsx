@@ -5,6 +5,7 @@ import ScrollContent from '../../components/ScrollContent';
 import {useGym} from '../../queries/gyms';
 import {useMember} from '../../queries/profile';
 import SignOutButton from '../auth/SignOutButton';
+import BillingMenuRow from '../billing/BillingMenuRow';
 
 const More = (): React.JSX.Element => {
   const {t} = useTranslation();
@@ -14,6 +15,7 @@ const More = (): React.JSX.Element => {
     <Screen title={t('common.tabs.more')}>
       <ScrollContent>
         <ListRow title={member.name} subtitle={gym.name} />
+        <BillingMenuRow />
         <SignOutButton />
       </ScrollContent>
     </Screen>

@@ -1,0 +1,59 @@
+import {billingRoutes} from '@chalkspot/core/billing/contract';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createFakeServices} from '../../dev/fakes/fakeServices';
+import {
+  billingSummaryFixture,
+  walletFixture,
+} from '../../dev/fakes/fixtures/billing';
+import {advanceTime, renderSignedInApp} from '../support/app';
+
+export const pressControl = async (name, role = 'button') => {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime(50);
+};
+
+export const setWallet = (services, changes) =>
+  services.api.setResponder(billingRoutes.getWallet, () => ({
+    ...walletFixture,
+    ...changes,
+  }));
+
+export const createBillingServices = ({
+  invoices = [],
+  txns = [],
+  wallet = {},
+  summary = {},
+} = {}) => {
+  const services = createFakeServices();
+  const {api} = services;
+  setWallet(services, wallet);
+  api.setResponder(billingRoutes.getSummary, () => ({
+    ...billingSummaryFixture,
+    ...summary,
+  }));
+  api.setResponder(billingRoutes.listInvoices, () => ({
+    items: invoices,
+    monthTotals: [],
+    nextCursor: null,
+  }));
+  api.setResponder(billingRoutes.getInvoice, ({params}) =>
+    invoices.find(invoice => invoice.id === params.id),
+  );
+  api.setResponder(billingRoutes.listWalletTxns, () => ({
+    items: txns,
+    nextCursor: null,
+  }));
+  return services;
+};
+
+export const openBilling = async () => {
+  await pressControl('More', 'tab');
+  await pressControl(/Billing/);
+};
+
+export const renderBilling = async data => {
+  const services = createBillingServices(data);
+  await renderSignedInApp(services);
+  await openBilling();
+  return services;
+};

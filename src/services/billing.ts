@@ -1,0 +1,16 @@
+/** What the phone knows of a checkout. Only the server knows whether it was paid. */
+export type CheckoutResult = 'awaitingConfirmation' | 'cancelled';
+
+export interface Checkout {
+  /** Shows the gym's payment page. Rejects if it cannot be opened. */
+  openCheckout(checkoutUrl: string): Promise<CheckoutResult>;
+}
+
+interface StartedTopUp {
+  paymentRef: string;
+  result: CheckoutResult;
+}
+
+export interface BillingService {
+  startTopUp(amountMinor: number): Promise<StartedTopUp>;
+}
