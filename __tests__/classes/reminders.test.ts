@@ -18,9 +18,12 @@ import {createRuntime} from '../../src/tasks/runtime';
 import {
   advanceTime,
   createDeferred,
+  renderSignedInApp,
   startSignedInRuntime,
 } from '../support/app';
 import {createClassServices} from './support';
+
+const CANCELLED_MEMBERSHIP = {...membershipFixture, status: 'cancelled'};
 
 const buildBookingAt = (startsAt, serialNumber = 500) =>
   buildBookingFixture(
@@ -128,6 +131,21 @@ test('leaves the rest timer’s notification alone', async () => {
   expect(await session.push.listScheduledIds()).toEqual(['rest']);
 });
 
+test('removes the reminders when the membership lapses with the app open', async () => {
+  const {services, session} = await renderSignedInApp(
+    createClassServices({upcoming: [buildBookingFixture()]}),
+  );
+  expect(listTriggerTimes(services)).toHaveLength(1);
+
+  services.api.setResponder(
+    membershipRoutes.getMembership,
+    () => CANCELLED_MEMBERSHIP,
+  );
+  await refetchQueries(session);
+
+  expect(listTriggerTimes(services)).toEqual([]);
+});
+
 describe('a background fetch', () => {
   test('schedules the reminder of a seat won while the app was closed', async () => {
     const {services} = await startSignedInRuntime();
@@ -153,10 +171,10 @@ describe('a background fetch', () => {
   test('removes the reminders of a member who has lapsed', async () => {
     const {services, stopReminders} = await startWithBookings();
     stopReminders();
-    services.api.setResponder(membershipRoutes.getMembership, () => ({
-      ...membershipFixture,
-      status: 'cancelled',
-    }));
+    services.api.setResponder(
+      membershipRoutes.getMembership,
+      () => CANCELLED_MEMBERSHIP,
+    );
 
     await syncInBackground(createRuntime(services));
 

@@ -18,7 +18,7 @@ CREATE TABLE class_sessions (
   FOREIGN KEY (gym_id, branch_id) REFERENCES branches (gym_id, id)
 ) WITH (fillfactor = 80);
 CREATE INDEX ON class_sessions (gym_id, starts_at, id);
-CREATE INDEX ON class_sessions (branch_id, starts_at);
+CREATE INDEX ON class_sessions (branch_id, starts_at, id);
 CREATE INDEX ON class_sessions (starts_at);
 
 CREATE TYPE booking_status AS ENUM ('booked', 'waitlisted', 'cancelled', 'attended', 'noShow');

@@ -1,7 +1,7 @@
 -- Every transaction takes its locks in this order, which rules out deadlocks:
---   1. one members row
+--   1. one members row, or several exclusively and by id
 --   2. class_sessions rows, by id
---   3. the device sync rows of one member (request_device_sync)
+--   3. the device sync rows (request_device_sync) of one member, or of those locked exclusively
 --
 -- A refusal is returned and not raised, because the pool discards a connection
 -- whose query failed.
@@ -10,9 +10,10 @@ CREATE VIEW booking_details AS
 SELECT booking.id, booking.member_id, booking.session_id, booking.status, booking.created_at,
   booking.late, booking.cancel_reason, booking.promoted_at, booking.moved_from, booking.starts_at,
   get_booking_outcome(booking.status, booking.late, booking.cancel_reason) AS outcome,
-  CASE WHEN booking.status = 'waitlisted' THEN (
+  -- Counted from the back, so that joining a long waitlist counts nothing under the class lock.
+  CASE WHEN booking.status = 'waitlisted' THEN class.waitlist_count - (
     SELECT count(*) FROM bookings AS queued
-    WHERE queued.session_id = booking.session_id AND queued.queue_number <= booking.queue_number
+    WHERE queued.session_id = booking.session_id AND queued.queue_number > booking.queue_number
   ) END AS waitlist_pos,
   CASE WHEN booking.status = 'attended' THEN (
     SELECT rating FROM reviews

@@ -22,11 +22,13 @@ export const buildBooking = (row: BookingRow): Booking => ({
   session: {...row, id: row.sessionId},
 });
 
-/** A class lasts at most 24 hours, so the first term bounds the index range. */
+/** A class lasts at most 24 hours, so the first term spares older bookings the subquery. */
 const buildUpcomingCondition = (now: Date): RawBuilder<boolean> => sql`(
   starts_at > ${now}::timestamptz - interval '24 hours'
-  AND starts_at + make_interval(mins => duration_min) > ${now}
   AND cancel_reason IS DISTINCT FROM 'member'
+  AND ${now} < (
+    SELECT starts_at + make_interval(mins => duration_min) FROM class_sessions WHERE id = session_id
+  )
 )`;
 
 export const listBookings = async (
@@ -36,9 +38,10 @@ export const listBookings = async (
 ): Promise<Page<Booking>> => {
   const isUpcoming = buildUpcomingCondition(now);
   const direction = when === 'upcoming' ? 'asc' : 'desc';
-  let query = db
-    .selectFrom('bookingDetails')
-    .selectAll()
+  // Choosing the page first joins only its rows, even if the planner underestimates the history.
+  let pageIds = db
+    .selectFrom('bookings')
+    .select('id')
     .where('memberId', '=', memberId)
     .where(when === 'upcoming' ? isUpcoming : sql<boolean>`NOT ${isUpcoming}`)
     .where(buildCursorCondition(cursor, direction))
@@ -46,11 +49,21 @@ export const listBookings = async (
     .orderBy('id', direction)
     .limit(PAGE_SIZE + 1);
   if (outcome === 'cancelled') {
-    query = query.where('status', '=', 'cancelled');
+    pageIds = pageIds.where('status', '=', 'cancelled');
   } else if (outcome) {
-    query = query.where('outcome', '=', outcome);
+    pageIds = pageIds.where(
+      sql`get_booking_outcome(status, late, cancel_reason)`,
+      '=',
+      outcome,
+    );
   }
-  const rows = await query.execute();
+  const rows = await db
+    .selectFrom('bookingDetails')
+    .selectAll()
+    .where('id', 'in', pageIds)
+    .orderBy('startsAt', direction)
+    .orderBy('id', direction)
+    .execute();
   const {items, nextCursor} = buildPage(rows, getStartKey);
   return {items: items.map(buildBooking), nextCursor};
 };

@@ -19,22 +19,22 @@ import {buildCursorCondition, getStartKey} from './cursors';
 const SCHEDULE_PAGE_SIZE = 100;
 const MAX_CATEGORY_COUNT = 100;
 
+const buildCoverRefusal = ({
+  memberId,
+  today,
+}: MemberCaller): RawBuilder<ScheduledClass['coverRefusal']> =>
+  sql`get_cover_refusal(${memberId}, branch_id, date, ${today})`;
+
 /** Selects the gym's classes, each with the reason that the member's cover excludes it. */
 export const selectScheduledClasses = (
   db: Queryable,
-  {gymId, memberId, today}: MemberCaller,
+  caller: MemberCaller,
 ): SelectQueryBuilder<Tables, 'classSessions', ScheduledClass> =>
   db
     .selectFrom('classSessions')
     .selectAll()
-    .select(
-      sql<
-        ScheduledClass['coverRefusal']
-      >`get_cover_refusal(${memberId}, branch_id, date, ${today})`.as(
-        'coverRefusal',
-      ),
-    )
-    .where('gymId', '=', gymId);
+    .select(buildCoverRefusal(caller).as('coverRefusal'))
+    .where('gymId', '=', caller.gymId);
 
 const buildDayRangeCondition = (
   firstDate: CalendarDate,
@@ -52,18 +52,28 @@ export const listClasses = async (
   caller: MemberCaller,
   {date = caller.today, days, branchId, cursor}: ScheduleQuery,
 ): Promise<Page<ScheduledClass>> => {
-  let query = selectScheduledClasses(db, caller);
-  if (branchId) {
-    await assertBranchesInGym(db, caller.gymId, [branchId]);
-    query = query.where('branchId', '=', branchId);
-  }
-  const rows = await query
+  let page = db
+    .selectFrom('classSessions')
+    .selectAll()
     .where(buildDayRangeCondition(date, days, caller.timezone))
     .where(buildCursorCondition(cursor, 'asc'))
+    .where('gymId', '=', caller.gymId)
     .orderBy('startsAt')
     .orderBy('id')
-    .limit(SCHEDULE_PAGE_SIZE + 1)
-    .execute();
+    .limit(SCHEDULE_PAGE_SIZE + 1);
+  if (branchId) {
+    await assertBranchesInGym(db, caller.gymId, [branchId]);
+    page = page.where('branchId', '=', branchId);
+  }
+  // Cover is the costly column, so it is computed once for each branch and date.
+  const {rows} = await sql<ScheduledClass>`
+    WITH page AS ${page}, cover AS MATERIALIZED (
+      SELECT branch_id, date, ${buildCoverRefusal(caller)} AS cover_refusal
+      FROM page GROUP BY branch_id, date
+    )
+    SELECT * FROM page JOIN cover USING (branch_id, date) ORDER BY starts_at, id`.execute(
+    db,
+  );
   return buildPage(rows, getStartKey, SCHEDULE_PAGE_SIZE);
 };
 

@@ -8,12 +8,12 @@ import {
 import type {Pool} from 'pg';
 import type {GymCaller} from '../auth/callers';
 import {buildBooking} from './bookings';
-import {createKeyedLimit} from './keyedLimit';
+import {createKeyedBatcher} from './keyedBatcher';
 import {createRefusalError, type SeatRefusal} from './refusals';
 import type {BookingRow} from './tables';
 
-/** One call holds the class lock and one waits for it. More would only occupy the pool. */
-const MAX_CALLS_PER_CLASS = 2;
+/** Bounds how long one transaction holds its member and class locks. */
+const MAX_BATCH_SIZE = 100;
 
 const BOOKING_COLUMNS = `id, member_id AS "memberId", session_id AS "sessionId", status,
   created_at AS "createdAt", late, cancel_reason AS "cancelReason", promoted_at AS "promotedAt",
@@ -21,6 +21,12 @@ const BOOKING_COLUMNS = `id, member_id AS "memberId", session_id AS "sessionId",
   branch_id AS "branchId", name, category, coach_name AS "coachName", description, date,
   duration_min AS "durationMin", capacity, booked_count AS "bookedCount",
   waitlist_count AS "waitlistCount", cancelled`;
+
+const RUN_COMMANDS_STATEMENT = {
+  name: 'runSeatCommands',
+  text: `SELECT refusal, ${BOOKING_COLUMNS}
+    FROM run_seat_commands($1, $2, $3), LATERAL (SELECT (details).*) AS booking`,
+};
 
 /** A member, or the desk acting for `memberId`, which has no `authSessionId`. */
 export interface SeatCaller extends Pick<GymCaller, 'gymId' | 'now' | 'today'> {
@@ -43,66 +49,71 @@ export interface SeatService {
   ): Promise<Booking>;
 }
 
-interface Statement {
-  name: string;
-  text: string;
+/** An element of `p_commands` in the SQL function run_seat_commands. */
+interface SeatCommand extends SeatCaller {
+  action: 'book' | 'cancel' | 'markAttendance';
+  /** The class start at which the time rule of `action` changes its answer. */
+  startLimit: Date;
+  expectedTerms?: CancelTerms;
+  status?: Attendance;
 }
 
-const buildStatement = (name: string, placeholders: string): Statement => ({
-  name,
-  text: `SELECT refusal, ${BOOKING_COLUMNS}
-    FROM ${name}(${placeholders}), LATERAL (SELECT (details).*) AS booking`,
-});
-
-const BOOK = buildStatement('book_class', '$1, $2, $3, $4, $5, $6, $7');
-const CANCEL = buildStatement('cancel_booking', '$1, $2, $3, $4, $5, $6, $7');
-const MARK = buildStatement('mark_attendance', '$1, $2, $3, $4, $5, $6');
+type SeatResult = BookingRow & {refusal: SeatRefusal | null};
 
 export const createSeatService = (pool: Pool): SeatService => {
-  const limitByClass = createKeyedLimit(MAX_CALLS_PER_CLASS);
+  // A rush on one class occupies one connection of the pool.
+  const enqueueCommand = createKeyedBatcher(
+    MAX_BATCH_SIZE,
+    async (sessionId, commands: SeatCommand[]) => {
+      const {rows} = await pool.query<SeatResult>({
+        ...RUN_COMMANDS_STATEMENT,
+        values: [
+          sessionId,
+          commands.map(({memberId}) => memberId),
+          JSON.stringify(commands),
+        ],
+      });
+      return rows;
+    },
+  );
 
-  const runStatement = async (
-    statement: Statement,
-    {gymId, memberId, now}: SeatCaller,
+  const runCommand = async (
     sessionId: string,
-    otherValues: (string | undefined)[],
+    command: SeatCommand,
   ): Promise<Booking> => {
-    const {rows} = await limitByClass(sessionId, () =>
-      pool.query<BookingRow & {refusal: SeatRefusal | null}>({
-        ...statement,
-        values: [gymId, sessionId, memberId, now.toISOString(), ...otherValues],
-      }),
-    );
-    const [row] = rows;
-    if (!row) {
-      throw new Error(`${statement.name} returned no row`);
+    const result = await enqueueCommand(sessionId, command);
+    if (!result) {
+      throw new Error(
+        `run_seat_commands returned no row for action ${command.action}`,
+      );
     }
-    if (row.refusal) {
-      throw createRefusalError(row.refusal);
+    if (result.refusal) {
+      throw createRefusalError(result.refusal);
     }
-    return buildBooking(row);
+    return buildBooking(result);
   };
 
   return {
     bookClass: (caller, sessionId) =>
-      runStatement(BOOK, caller, sessionId, [
-        caller.authSessionId,
-        caller.today,
-        getLatestBookableStart(caller.now).toISOString(),
-      ]),
+      runCommand(sessionId, {
+        ...caller,
+        action: 'book',
+        startLimit: getLatestBookableStart(caller.now),
+      }),
     cancelBooking: (caller, sessionId, expectedTerms) =>
-      runStatement(CANCEL, caller, sessionId, [
-        caller.authSessionId,
-        getEarliestFreeCancelStart(caller.now).toISOString(),
+      runCommand(sessionId, {
+        ...caller,
+        action: 'cancel',
+        startLimit: getEarliestFreeCancelStart(caller.now),
         expectedTerms,
-      ]),
-    markAttendance: (caller, sessionId, status) => {
-      const latestStart =
-        status === 'noShow' ? caller.now : getLatestCheckInStart(caller.now);
-      return runStatement(MARK, caller, sessionId, [
+      }),
+    markAttendance: (caller, sessionId, status) =>
+      runCommand(sessionId, {
+        ...caller,
+        action: 'markAttendance',
+        startLimit:
+          status === 'noShow' ? caller.now : getLatestCheckInStart(caller.now),
         status,
-        latestStart.toISOString(),
-      ]);
-    },
+      }),
   };
 };
