@@ -1,9 +1,12 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../theme';
 import Card from './Card';
 import Text from './Text';
 import Touchable from './Touchable';
+
+/** Below this width, at a font scale of 1, the action wraps under the content. */
+const MIN_CONTENT_WIDTH = 140;
 
 interface Props {
   title: string;
@@ -31,6 +34,11 @@ const ListRow = ({
   onPress,
   children,
 }: PropsWithChildren<Props>): React.JSX.Element => {
+  const {fontScale} = useWindowDimensions();
+  const contentStyle = [
+    styles.content,
+    {flexBasis: MIN_CONTENT_WIDTH * fontScale},
+  ];
   const content = (
     <>
       {leading}
@@ -49,11 +57,11 @@ const ListRow = ({
           <Touchable
             onPress={() => onPress()}
             hitSlop={spacing.sm}
-            style={styles.content}>
+            style={contentStyle}>
             {content}
           </Touchable>
         ) : (
-          <View style={styles.content}>{content}</View>
+          <View style={contentStyle}>{content}</View>
         )}
         {action}
       </View>
@@ -73,7 +81,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -60,6 +60,7 @@ export const useBooking = (
   id: string,
 ): RouteQueryResult<typeof classRoutes.getBooking> => {
   const {queryClient} = useSession();
+  const refreshInterval = useLiveRefreshInterval();
   const cached = useMemo(
     () =>
       findCachedListItem<Booking>(queryClient, classRoutes.listBookings, id),
@@ -71,7 +72,8 @@ export const useBooking = (
     {
       initialData: cached && {...cached.item, events: []},
       initialDataUpdatedAt: cached?.updatedAtMs,
-      refetchInterval: useLiveRefreshInterval(),
+      refetchInterval: ({state}) =>
+        state.data?.status === 'waitlisted' && refreshInterval,
       staleTime: 0,
       // A kept copy could be older than the list that the member just saw.
       gcTime: 0,

@@ -32,11 +32,12 @@ const TermsNotice = ({
 }): React.JSX.Element => {
   const {t} = useTranslation();
   const {formatTime, describeFreeCancel} = useClassText();
+  const now = useServerNow();
   switch (terms) {
     case 'waitlist':
       return <Notice tone="info" message={t('classes.leaveSheet.terms')} />;
     case 'free':
-      return <Notice tone="good" message={describeFreeCancel(booking)} />;
+      return <Notice tone="good" message={describeFreeCancel(booking, now)} />;
     case 'late':
       return (
         <Notice

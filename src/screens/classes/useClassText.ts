@@ -35,7 +35,7 @@ interface ClassText {
   describeAvailability(session: ClassSession): string;
   describeRefusal(session: ScheduledClass, now: Date): string | undefined;
   describeOverlap(otherBooking: Booking): string;
-  describeFreeCancel(booking: Booking): string;
+  describeFreeCancel(booking: Booking, now: Date): string;
   describeCancelTerms(booking: Booking, now: Date): string;
 }
 
@@ -107,18 +107,24 @@ export const useClassText = (): ClassText => {
     },
     describeOverlap: ({session: {name, startsAt}}) =>
       t('classes.notices.overlap', {name, time: text.formatTime(startsAt)}),
-    describeFreeCancel: booking => {
+    describeFreeCancel: (booking, now) => {
       const deadline = getFreeCancelDeadline(booking);
-      return deadline
-        ? t('classes.terms.free', {
-            time: text.formatTime(deadline, DATE_PATTERNS.weekdayTime),
-          })
-        : t('classes.terms.freeUntilStart');
+      if (!deadline) {
+        return t('classes.terms.freeUntilStart');
+      }
+      const isWeekdayAmbiguous =
+        deadline.getTime() - now.getTime() > 6 * DAY_MS;
+      const pattern = isWeekdayAmbiguous
+        ? DATE_PATTERNS.weekdayDateTime
+        : DATE_PATTERNS.weekdayTime;
+      return t('classes.terms.free', {
+        time: text.formatTime(deadline, pattern),
+      });
     },
     describeCancelTerms: (booking, now) => {
       const terms = getCancelTerms(booking, now);
       return terms === 'free'
-        ? text.describeFreeCancel(booking)
+        ? text.describeFreeCancel(booking, now)
         : t(`classes.terms.${terms}`);
     },
   };
