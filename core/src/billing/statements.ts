@@ -1,4 +1,4 @@
-export const MAX_STATEMENT_ENTRIES = {pdf: 2500, csv: 10_000};
+export const MAX_STATEMENT_ENTRIES = {pdf: 2000, csv: 10_000};
 
 export type StatementFormat = keyof typeof MAX_STATEMENT_ENTRIES;
 

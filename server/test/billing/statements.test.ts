@@ -110,14 +110,14 @@ test('refuses a range that ends before it starts', async ({member}) => {
   ).rejects.toThrow('before the start');
 });
 
-test('asks for a shorter period when a PDF would exceed 2,500 entries', async ({
+test('asks for a shorter period when a PDF would exceed 2,000 entries', async ({
   gym,
   member,
   server,
 }) => {
   await server.context.database.pool.query(
     `INSERT INTO invoices (id, gym_id, member_id, date, description, search_text, amount_minor, currency, lines, office_status)
-     SELECT gen_random_uuid(), $1, $2, '2027-01-01', 'Day pass', '', 900, 'EUR', '[]', 'paid' FROM generate_series(1, 2501)`,
+     SELECT gen_random_uuid(), $1, $2, '2027-01-01', 'Day pass', '', 900, 'EUR', '[]', 'paid' FROM generate_series(1, 2001)`,
     [gym.id, member.id],
   );
 

@@ -24,8 +24,8 @@ const startRenderProcess = (): ChildProcess => {
     cwd: new URL('.', import.meta.url),
     execArgv: [
       '--import=tsx',
-      '--max-semi-space-size=2',
-      '--max-old-space-size=512',
+      '--optimize-for-size',
+      '--max-old-space-size=320',
     ],
     env: {...process.env, NODE_ENV: 'production'},
     serialization: 'advanced',
