@@ -12,5 +12,9 @@ interface StartedTopUp {
 }
 
 export interface BillingService {
-  startTopUp(amountMinor: number): Promise<StartedTopUp>;
+  /** The payment page links back to the invoice `returnToInvoiceId`, or else to the wallet. */
+  startTopUp(
+    amountMinor: number,
+    returnToInvoiceId?: string,
+  ): Promise<StartedTopUp>;
 }

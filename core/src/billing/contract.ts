@@ -98,6 +98,9 @@ export const billingRoutes = {
       amountMinor: z
         .int()
         .describe('From 1 to 1,000 units of the gym’s currency.'),
+      returnToInvoiceId: idSchema
+        .optional()
+        .describe('The invoice that returnUrl opens, instead of the wallet.'),
     }),
     response: z.object({paymentRef: z.string(), checkoutUrl: z.string()}),
   }),

@@ -54,7 +54,7 @@ const registerWalletRoutes = (router: Router, db: Queryable): void => {
     payInvoice(db, caller, params.id, query.expectedAmountMinor),
   );
   router.addRoute(billingRoutes.createTopUp, ({caller, body}) =>
-    createTopUp(db, caller, body.amountMinor),
+    createTopUp(db, caller, body.amountMinor, body.returnToInvoiceId),
   );
   router.addRoute(billingRoutes.abandonTopUp, ({caller, params}) =>
     abandonTopUp(db, caller.memberId, params.paymentRef),

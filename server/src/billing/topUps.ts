@@ -47,6 +47,7 @@ export const createTopUp = async (
   db: Queryable,
   caller: MemberCaller,
   amountMinor: number,
+  returnToInvoiceId?: string,
 ): Promise<{paymentRef: string; checkoutUrl: string}> => {
   const rangeError = findTopUpRangeError(amountMinor, caller.currency);
   if (rangeError) {
@@ -65,7 +66,12 @@ export const createTopUp = async (
   checkoutUrl.searchParams.set('paymentRef', paymentRef);
   checkoutUrl.searchParams.set('amountMinor', String(amountMinor));
   checkoutUrl.searchParams.set('currency', caller.currency);
-  checkoutUrl.searchParams.set('returnUrl', buildLink('wallet'));
+  checkoutUrl.searchParams.set(
+    'returnUrl',
+    returnToInvoiceId
+      ? buildLink('invoices', returnToInvoiceId)
+      : buildLink('wallet'),
+  );
   return {paymentRef, checkoutUrl: checkoutUrl.href};
 };
 

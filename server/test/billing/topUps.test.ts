@@ -38,6 +38,21 @@ test('adds the top-up to the query of the payment page', async ({
   );
 });
 
+test('returns to the invoice for which the member topped up', async ({
+  billing,
+  member,
+}) => {
+  const {id} = await billing.putInvoice();
+
+  const {checkoutUrl} = await member.callRoute(billingRoutes.createTopUp, {
+    body: {amountMinor: 4900, returnToInvoiceId: id},
+  });
+
+  expect(new URL(checkoutUrl).searchParams.get('returnUrl')).toBe(
+    `chalkspot://invoices/${id}`,
+  );
+});
+
 test('shows an unconfirmed top-up without counting it', async ({billing}) => {
   await billing.createTopUp(2000);
 

@@ -145,6 +145,16 @@ test.for([
   },
 );
 
+test('tells the office a member’s balance', async ({billing, gym, member}) => {
+  await billing.topUpWallet(2000);
+
+  expect(
+    await gym.office.callRoute(billingOfficeRoutes.getMemberWallet, {
+      params: member,
+    }),
+  ).toMatchObject({balanceMinor: 2000});
+});
+
 test('refuses an office charge above the balance', async ({billing}) => {
   await expect(billing.putWalletTxn()).rejects.toMatchObject({
     code: 'insufficient_balance',

@@ -33,7 +33,11 @@ const InvoicePayment = ({invoice}: {invoice: Invoice}): React.JSX.Element => {
     return <Notice tone="info" message={t('billing.payment.contactGym')} />;
   }
   return shortfallMinor > 0 ? (
-    <TopUpShortfall wallet={wallet} shortfallMinor={shortfallMinor} />
+    <TopUpShortfall
+      invoiceId={invoice.id}
+      wallet={wallet}
+      shortfallMinor={shortfallMinor}
+    />
   ) : (
     <PayFromWallet invoice={invoice} balanceMinor={wallet.balanceMinor} />
   );

@@ -28,11 +28,13 @@ const MAX_AMOUNT_LENGTH = 20;
 
 interface Props {
   initialAmountMinor?: number;
+  returnToInvoiceId?: string;
   onClose(): void;
 }
 
 const TopUpSheet = ({
   initialAmountMinor,
+  returnToInvoiceId,
   onClose,
 }: Props): React.JSX.Element => {
   const {t} = useTranslation();
@@ -54,7 +56,7 @@ const TopUpSheet = ({
 
   const submitTopUp = handleSubmit(async ({amountMinor}) => {
     const topUp = await billingService
-      .startTopUp(amountMinor)
+      .startTopUp(amountMinor, returnToInvoiceId)
       .catch(showErrorToast);
     if (topUp?.result === 'awaitingConfirmation') {
       onClose();

@@ -9,11 +9,13 @@ import PendingTopUp from './PendingTopUp';
 import TopUpSheet from './TopUpSheet';
 
 interface Props {
+  invoiceId: string;
   wallet: Wallet;
   shortfallMinor: number;
 }
 
 const TopUpShortfall = ({
+  invoiceId,
   wallet: {balanceMinor, currency},
   shortfallMinor,
 }: Props): React.JSX.Element => {
@@ -40,6 +42,7 @@ const TopUpShortfall = ({
       {isSheetOpen && (
         <TopUpSheet
           initialAmountMinor={topUpMinor}
+          returnToInvoiceId={invoiceId}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

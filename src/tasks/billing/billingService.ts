@@ -16,10 +16,10 @@ export const createBillingService = ({
   queryClient,
   services,
 }: SessionBase): BillingService => ({
-  startTopUp: async amountMinor => {
+  startTopUp: async (amountMinor, returnToInvoiceId) => {
     const {paymentRef, checkoutUrl} = await api.callRoute(
       billingRoutes.createTopUp,
-      {body: {amountMinor}},
+      {body: {amountMinor, returnToInvoiceId}},
     );
     // Caches the pending top-up, in case the app is closed during the checkout.
     invalidateRoutes(queryClient, WALLET_ROUTES);
