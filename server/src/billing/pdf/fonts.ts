@@ -17,13 +17,14 @@ const defineNotoSubset = (subset: string, pattern: RegExp): FontFamily => ({
   name: `NotoSans-${subset}`,
   pattern,
   resolveUrl: weight =>
-    import.meta.resolve(
-      `@fontsource/noto-sans/files/noto-sans-${subset}-${weight}-normal.woff`,
+    new URL(
+      `files/noto-sans-${subset}-${weight}-normal.woff`,
+      import.meta.resolve('@fontsource/noto-sans'),
     ),
 });
 
 const defineScriptFont = (
-  packageName: string,
+  packageEntryUrl: string,
   name: string,
   pattern: RegExp,
 ): FontFamily => ({
@@ -32,7 +33,7 @@ const defineScriptFont = (
   resolveUrl: weight =>
     new URL(
       `../fonts/${name}-${weight === 700 ? 'Bold' : 'Regular'}.ttf`,
-      import.meta.resolve(packageName),
+      packageEntryUrl,
     ),
 });
 
@@ -47,12 +48,12 @@ const FONT_FAMILIES: FontFamily[] = [
   defineNotoSubset('greek-ext', /\p{sc=Greek}/u),
   defineNotoSubset('devanagari', /\p{sc=Devanagari}/u),
   defineScriptFont(
-    '@embedpdf/fonts-arabic',
+    import.meta.resolve('@embedpdf/fonts-arabic'),
     'NotoNaskhArabic',
     /\p{sc=Arabic}/u,
   ),
   defineScriptFont(
-    '@embedpdf/fonts-hebrew',
+    import.meta.resolve('@embedpdf/fonts-hebrew'),
     'NotoSansHebrew',
     /\p{sc=Hebrew}/u,
   ),
