@@ -37,12 +37,16 @@ const findUsualSlot = (
   {memberId, now, timezone}: MemberCaller,
 ): Promise<(ClassSeries & {weeklySlot: string}) | undefined> =>
   db
-    .selectFrom('bookingDetails')
+    .selectFrom('classSessions')
     .select(['branchId', 'name', buildWeeklySlot(timezone).as('weeklySlot')])
-    .where('memberId', '=', memberId)
-    .where('status', 'in', ['attended', 'booked'])
-    .where('startsAt', '>=', getRecentPeriodStart(now).toISOString())
-    .where('startsAt', '<=', now.toISOString())
+    // An array keeps the planner on the primary key. For a join it may scan every class.
+    .where(
+      sql<boolean>`id = ANY (ARRAY(
+        SELECT session_id FROM bookings
+        WHERE member_id = ${memberId} AND status IN ('attended', 'booked')
+          AND starts_at BETWEEN ${getRecentPeriodStart(now)} AND ${now}
+      ))`,
+    )
     .groupBy(['branchId', 'name', 'weeklySlot'])
     .having(db.fn.countAll(), '>=', MIN_USUAL_VISIT_COUNT)
     .orderBy(db.fn.countAll(), 'desc')
