@@ -26,6 +26,21 @@ test('with nothing upcoming, Past lists 5 January before 1 January', async ({
   await phone.expectAccessible();
 });
 
+test('Past refreshes after a restart', async ({gym, member, phone}) => {
+  await openPast(phone, member);
+  await expect(phone.getButton(/Spin 45/)).toHaveCount(1);
+  await phone.restartApp();
+  const spin = await createTestClass(gym);
+  await spin.bookAs(member);
+  await spin.cancelAs(member);
+
+  for (const tabName of ['Classes', 'My bookings', 'Past']) {
+    await phone.tapTab(tabName);
+  }
+
+  await expect(phone.getButton(/Spin 45/)).toHaveCount(2);
+});
+
 test('a status filter hides the other bookings', async ({member, phone}) => {
   await openPast(phone, member);
 

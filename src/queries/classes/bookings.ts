@@ -1,8 +1,13 @@
 import {classRoutes} from '@chalkspot/core/classes/contract';
 import type {Booking, BookingOutcome} from '@chalkspot/core/classes/records';
 import {isUpcomingBooking} from '@chalkspot/core/classes/rules';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {createPagedRouteQuery} from '../../api/pagedRouteQuery';
 import {useSession} from '../../contexts/SessionContext';
 import {createUpcomingBookingsQuery} from '../../tasks/classes/classQueries';
 import {useShareFile} from '../files';
@@ -10,7 +15,6 @@ import {
   type PagedRouteQueryResult,
   type RouteMutationResult,
   type RouteQueryResult,
-  usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
 } from '../routeHooks';
@@ -46,10 +50,14 @@ export const useUpcomingBookings = (
 
 export const usePastBookings = (
   outcome: BookingOutcome | undefined,
-): PagedRouteQueryResult<typeof classRoutes.listBookings> =>
-  usePagedRouteQuery(classRoutes.listBookings, {
-    query: {when: 'past', outcome},
-  });
+): PagedRouteQueryResult<typeof classRoutes.listBookings> => {
+  const query = useInfiniteQuery(
+    createPagedRouteQuery(useSession().api, classRoutes.listBookings, {
+      query: {when: 'past', outcome},
+    }),
+  );
+  return {query, items: query.data?.pages.flatMap(page => page.items) ?? []};
+};
 
 export const useBookingTotals = (): RouteQueryResult<
   typeof classRoutes.getBookingTotals
