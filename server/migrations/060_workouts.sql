@@ -19,6 +19,8 @@ CREATE TABLE programs (
   title text NOT NULL,
   assigned_by text NOT NULL,
   days jsonb NOT NULL,
+  -- The last two rounds, rewritten with each workout of these days.
+  progress jsonb NOT NULL,
   FOREIGN KEY (gym_id, member_id) REFERENCES members (gym_id, id)
 );
 CREATE INDEX ON programs (member_id);

@@ -1,7 +1,7 @@
 import {compareText} from './collections';
 import type {Program, ProgramDay, ProgramWorkout} from './programSchemas';
 
-type ProgramProgress = Pick<
+export type ProgramProgress = Pick<
   Program,
   'round' | 'roundWorkouts' | 'previousRoundWorkouts'
 >;

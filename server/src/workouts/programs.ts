@@ -1,6 +1,5 @@
 import type {Page} from '@chalkspot/core/contract/schemas';
 import {MAX_PROGRAMS_PER_MEMBER} from '@chalkspot/core/workouts/limits';
-import {computeProgress} from '@chalkspot/core/workouts/programs';
 import type {
   OfficeProgram,
   Program,
@@ -12,6 +11,8 @@ import {createNotFoundError, HttpError} from '../http/errors';
 import {requestDeviceSync} from '../notifications/notifications';
 import {getMember} from '../profile/members';
 import {assertExercisesVisible} from './exercises';
+import {replayProgress} from './programProgress';
+import {getWorkoutLockId} from './revisions';
 
 export const listPrograms = async (
   db: Queryable,
@@ -23,21 +24,10 @@ export const listPrograms = async (
     .where('memberId', '=', memberId)
     .orderBy('sequenceNumber', 'desc')
     .execute();
-  const dayIds = programs.flatMap(program => program.days.map(day => day.id));
-  const workouts =
-    dayIds.length > 0
-      ? await db
-          .selectFrom('workouts')
-          .select(['id', 'programDayId', 'startedAt'])
-          .where('memberId', '=', memberId)
-          .where('programDayId', 'in', dayIds)
-          .orderBy('startedAt')
-          .execute()
-      : [];
   return {
-    items: programs.map(program => ({
+    items: programs.map(({progress, ...program}) => ({
       ...program,
-      ...computeProgress(program.days, workouts),
+      ...progress,
     })),
     nextCursor: null,
   };
@@ -57,8 +47,9 @@ export const saveProgram = (
   programId: string,
   input: OfficeProgram,
 ): Promise<Program> =>
-  runWithRecordLock(db, `programs:${input.memberId}`, async transaction => {
-    const {memberId, title, assignedBy, days} = input;
+  runWithRecordLock(db, getWorkoutLockId(input.memberId), async transaction => {
+    const {memberId, title, assignedBy} = input;
+    const days = buildDays(programId, input);
     await getMember(transaction, gymId, memberId);
     await assertExercisesVisible(
       transaction,
@@ -68,7 +59,8 @@ export const saveProgram = (
     const columns = {
       title,
       assignedBy,
-      days: JSON.stringify(buildDays(programId, input)),
+      days: JSON.stringify(days),
+      progress: await replayProgress(transaction, {memberId, days}),
     };
     await transaction
       .insertInto('programs')

@@ -1,5 +1,9 @@
 import type {Queryable} from '../database/connection';
 
+/** Names the lock that serialises the writes to one member's workouts and programs. */
+export const getWorkoutLockId = (memberId: string): string =>
+  `workouts:${memberId}`;
+
 export const incrementRevision = async (
   transaction: Queryable,
   memberId: string,

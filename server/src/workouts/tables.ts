@@ -2,6 +2,7 @@ import type {
   Exercise,
   ExerciseResult,
 } from '@chalkspot/core/workouts/exerciseSchemas';
+import type {ProgramProgress} from '@chalkspot/core/workouts/programs';
 import type {ProgramDay} from '@chalkspot/core/workouts/programSchemas';
 import type {
   WorkoutContent,
@@ -21,6 +22,7 @@ export interface WorkoutTables {
     memberId: string;
     title: string;
     assignedBy: string;
+    progress: JSONColumnType<ProgramProgress>;
     days: JSONColumnType<ProgramDay[]>;
   };
   workoutRevisions: {memberId: string; revision: number};

@@ -13,9 +13,8 @@ import {createNotFoundError, HttpError} from '../http/errors';
 import {requestDeviceSync} from '../notifications/notifications';
 import {assertExercisesVisible} from './exercises';
 import {getWorkout} from './history';
-import {incrementRevision} from './revisions';
-
-const getLockId = (memberId: string): string => `workouts:${memberId}`;
+import {refreshProgress} from './programProgress';
+import {getWorkoutLockId, incrementRevision} from './revisions';
 
 const getStartDate = (startedAt: string, gymTimezone: string): CalendarDate =>
   startedAt.endsWith('Z')
@@ -111,25 +110,34 @@ export const saveWorkout = (
 ): Promise<Workout> => {
   const {memberId, timezone} = caller;
   const workout = normalizeWorkout(workoutId, input, timezone);
-  return runWithRecordLock(db, getLockId(memberId), async transaction => {
-    if (await findTombstone(transaction, memberId, workoutId)) {
-      throw new HttpError(
-        410,
-        'workout_deleted',
-        'This workout has been deleted.',
-      );
-    }
-    const stored = await transaction
-      .selectFrom('workouts')
-      .select('editedAt')
-      .where('id', '=', workoutId)
-      .where('memberId', '=', memberId)
-      .executeTakeFirst();
-    if (!stored || stored.editedAt < workout.editedAt) {
-      await writeWorkout(transaction, caller, workout);
-    }
-    return getWorkout(transaction, memberId, workoutId);
-  });
+  return runWithRecordLock(
+    db,
+    getWorkoutLockId(memberId),
+    async transaction => {
+      if (await findTombstone(transaction, memberId, workoutId)) {
+        throw new HttpError(
+          410,
+          'workout_deleted',
+          'This workout has been deleted.',
+        );
+      }
+      const stored = await transaction
+        .selectFrom('workouts')
+        .select(['id', 'programDayId', 'startedAt', 'editedAt'])
+        .where('id', '=', workoutId)
+        .where('memberId', '=', memberId)
+        .executeTakeFirst();
+      if (!stored || stored.editedAt < workout.editedAt) {
+        await writeWorkout(transaction, caller, workout);
+        await refreshProgress(
+          transaction,
+          memberId,
+          stored ? [stored, workout] : [workout],
+        );
+      }
+      return getWorkout(transaction, memberId, workoutId);
+    },
+  );
 };
 
 /** An unknown `workoutId` answers 404 and still gets a tombstone, since its upload may be in flight. */
@@ -140,7 +148,7 @@ export const deleteWorkout = async (
 ): Promise<{revision: number}> => {
   const {revision} = await runWithRecordLock(
     db,
-    getLockId(memberId),
+    getWorkoutLockId(memberId),
     async transaction => {
       const tombstone = await findTombstone(transaction, memberId, workoutId);
       if (tombstone) {
@@ -150,9 +158,12 @@ export const deleteWorkout = async (
         .deleteFrom('workouts')
         .where('id', '=', workoutId)
         .where('memberId', '=', memberId)
-        .returning('id')
+        .returning(['id', 'programDayId', 'startedAt'])
         .executeTakeFirst();
-      await requestDeviceSync(transaction, memberId, authSessionId);
+      if (deletedRow) {
+        await refreshProgress(transaction, memberId, [deletedRow]);
+        await requestDeviceSync(transaction, memberId, authSessionId);
+      }
       return transaction
         .insertInto('deletedWorkouts')
         .values({
