@@ -24,9 +24,11 @@ import type {
   TrendWorkout,
   WorkoutContent,
 } from '@chalkspot/core/workouts/workoutSchemas';
+import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {hasStatusCode} from '../api/errors';
+import {createPagedRouteQuery} from '../api/pagedRouteQuery';
 import {useSession} from '../contexts/SessionContext';
 import type {QueueItem} from '../stores/uploadQueue';
 import {getWorkoutUploadKey, type Upload} from '../stores/uploads';
@@ -38,7 +40,6 @@ import {
 import {
   type PagedRouteQueryResult,
   type RouteQueryResult,
-  usePagedRouteQuery,
   useRouteQuery,
 } from './routeHooks';
 
@@ -124,13 +125,19 @@ export const useHistory = (): {
   query: PagedRouteQueryResult<Routes['listWorkouts']>['query'];
   workouts: WorkoutOverview[];
 } => {
-  const {query, items} = usePagedRouteQuery(workoutRoutes.listWorkouts, {
-    query: {},
-  });
+  const query = useInfiniteQuery(
+    createPagedRouteQuery(useSession().api, workoutRoutes.listWorkouts, {
+      query: {},
+    }),
+  );
   const changes = useWorkoutChanges(query.data?.pages[0]?.revision);
   const workouts = useMemo(
-    () => overlayHistory(items, changes),
-    [items, changes],
+    () =>
+      overlayHistory(
+        query.data?.pages.flatMap(page => page.items) ?? [],
+        changes,
+      ),
+    [query.data, changes],
   );
   return {query, workouts};
 };
@@ -172,21 +179,27 @@ export const useExerciseResults = (
   query: PagedRouteQueryResult<Routes['listExerciseResults']>['query'];
   results: (ExerciseResult & {isRecord: boolean})[];
 } => {
-  const {query, items} = usePagedRouteQuery(workoutRoutes.listExerciseResults, {
-    params: {id: exerciseId},
-    query: {},
-  });
+  const query = useInfiniteQuery(
+    createPagedRouteQuery(useSession().api, workoutRoutes.listExerciseResults, {
+      params: {id: exerciseId},
+      query: {},
+    }),
+  );
   const changes = useWorkoutChanges(query.data?.pages[0]?.revision);
   const earlierBestLifts = query.data?.pages.at(-1)?.earlierBestLifts;
   const results = useMemo(() => {
-    const localResults = overlayResults(exerciseId, items, changes);
+    const localResults = overlayResults(
+      exerciseId,
+      query.data?.pages.flatMap(page => page.items) ?? [],
+      changes,
+    );
     const recordIds =
       earlierBestLifts && findRecordWorkoutIds(earlierBestLifts, localResults);
     return localResults.map(result => ({
       ...result,
       isRecord: recordIds?.has(result.workoutId) ?? false,
     }));
-  }, [exerciseId, items, changes, earlierBestLifts]);
+  }, [exerciseId, query.data, changes, earlierBestLifts]);
   return {query, results};
 };
 

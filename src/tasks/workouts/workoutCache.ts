@@ -1,6 +1,7 @@
 import type {RouteResponse} from '@chalkspot/core/contract/route';
 import {workoutRoutes} from '@chalkspot/core/workouts/contract';
 import {type InfiniteData, QueryObserver} from '@tanstack/react-query';
+import {createPagedRouteQuery} from '../../api/pagedRouteQuery';
 import {createRouteQuery, getPagedRouteKey} from '../../api/routeQueries';
 import type {Unsubscribe} from '../../services/unsubscribe';
 import type {Receipt} from '../../stores/workouts/receiptStore';
@@ -56,11 +57,7 @@ export const listCachedReceipts = (
 const prefetchRecentWorkouts = async (session: SessionBase): Promise<void> => {
   const {api, queryClient} = session;
   await queryClient.prefetchInfiniteQuery({
-    queryKey: HISTORY_KEY,
-    queryFn: ({pageParam}) =>
-      api.callRoute(listWorkouts, {query: {cursor: pageParam}}),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (lastPage: HistoryPage) => lastPage.nextCursor,
+    ...createPagedRouteQuery(api, listWorkouts, {query: {}}),
     pages: 1,
   });
   const recentWorkouts =
