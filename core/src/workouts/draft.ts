@@ -51,6 +51,8 @@ export type DraftEntry = z.infer<typeof draftEntrySchema>;
 /** A workout that is being logged or corrected. */
 export type Draft = z.infer<typeof draftSchema>;
 
+type DraftLift = Lift & Pick<DraftSet, 'id'>;
+
 export const isSetDone = (set: DraftSet): boolean => set.doneAtMs !== null;
 
 export const listDraftSets = (draft: Draft): DraftSet[] =>
@@ -61,7 +63,7 @@ export const findInvalidField = (set: DraftSet): SetField | undefined =>
     field => parseSetField(field, set[field]).value === undefined,
   );
 
-const parseLift = (set: DraftSet): (Lift & {id: string}) | undefined => {
+const parseLift = (set: DraftSet): DraftLift | undefined => {
   const weightKg = parseSetField('weight', set.weight).value;
   const reps = parseSetField('reps', set.reps).value;
   return weightKg === undefined || reps === undefined
@@ -69,10 +71,16 @@ const parseLift = (set: DraftSet): (Lift & {id: string}) | undefined => {
     : {id: set.id, weightKg, reps};
 };
 
-export const listDoneLifts = (
-  sets: readonly DraftSet[],
-): (Lift & {id: string})[] =>
-  sets.filter(isSetDone).flatMap(set => parseLift(set) ?? []);
+/** Sets are immutable, and the totals and trophies read every done set on each edit. */
+const liftCache = new WeakMap<DraftSet, DraftLift | undefined>();
+
+export const listDoneLifts = (sets: readonly DraftSet[]): DraftLift[] =>
+  sets.filter(isSetDone).flatMap(set => {
+    if (!liftCache.has(set)) {
+      liftCache.set(set, parseLift(set));
+    }
+    return liftCache.get(set) ?? [];
+  });
 
 /** Returns the message of the size limit that `draft` exceeds, if any. */
 export const findLimitError = (draft: Draft): string | undefined => {

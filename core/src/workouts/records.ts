@@ -26,7 +26,7 @@ export interface NewRecord<L extends Lift = Lift> extends LiftRecord<L> {
 }
 
 /** Returns an integer, so that 45 kg × 12 ties with 52.5 kg × 6 exactly. It is 0 when `lift` does not qualify for `kind`. */
-export const getScore = (kind: RecordKind, {weightKg, reps}: Lift): number => {
+const getScore = (kind: RecordKind, {weightKg, reps}: Lift): number => {
   switch (kind) {
     case 'estimate':
       return reps <= MAX_ESTIMATE_REPS ? weightKg * 2 * (30 + reps) : 0;

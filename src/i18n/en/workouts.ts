@@ -2,7 +2,7 @@ export const workouts = {
   views: {programs: 'Programs', history: 'History', records: 'Records'},
   defaultTitle: 'Workout',
   unknownExercise: 'Exercise',
-  kg: '{{value, number}} kg',
+  kg: '{{value}} kg',
   lift: '{{weightKg}} kg × {{reps}}',
   shortLift: '{{weightKg}} × {{reps}}',
   minutes: '{{minutes}} min',

@@ -10,6 +10,9 @@ import type {TFunction} from 'i18next';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
 import type {ExercisesById} from '../../queries/workouts';
 
+// i18next's `number` format would construct an `Intl.NumberFormat` for every distinct value.
+const WEIGHT_FORMAT = new Intl.NumberFormat('en');
+
 export const joinDetails = (
   ...details: (string | false | undefined)[]
 ): string => details.filter(Boolean).join(' · ');
@@ -20,7 +23,7 @@ export const formatStep = (step: number): string =>
   `${getSignSymbol(step)}${Math.abs(step)}`;
 
 export const formatKg = (t: TFunction, value: number): string =>
-  t('workouts.kg', {value});
+  t('workouts.kg', {value: WEIGHT_FORMAT.format(value)});
 
 export const formatVolume = (t: TFunction, volumeKg: number): string =>
   formatKg(t, Math.round(volumeKg));
@@ -52,10 +55,7 @@ export const formatRecordValue = (
 ): string =>
   kind === 'reps'
     ? formatReps(t, value)
-    : t('workouts.kg', {
-        value,
-        minimumFractionDigits: kind === 'estimate' ? 1 : 0,
-      });
+    : t('workouts.kg', {value: kind === 'estimate' ? value.toFixed(1) : value});
 
 export const formatRecord = (t: TFunction, record: LiftRecord<Lift>): string =>
   formatRecordValue(t, record.kind, getRecordValue(record));

@@ -66,6 +66,18 @@ export const openDraftStore = async (
     }
   };
 
+  let isWriteScheduled = false;
+  // A microtask, so that the several edits of one tap share a write.
+  const scheduleWrite = (): void => {
+    if (!isWriteScheduled) {
+      isWriteScheduled = true;
+      Promise.resolve().then(() => {
+        isWriteScheduled = false;
+        return writeDraft();
+      });
+    }
+  };
+
   const editDraft: DraftStore['editDraft'] = edit => {
     const {draft} = store.getState();
     if (!draft) {
@@ -75,7 +87,7 @@ export const openDraftStore = async (
     const limitError = findLimitError(editedDraft);
     if (!limitError) {
       store.setState({draft: editedDraft});
-      writeDraft();
+      scheduleWrite();
     }
     return limitError;
   };
@@ -87,11 +99,11 @@ export const openDraftStore = async (
       editDraft(draft => updateEntry(draft, entryId, edit)),
     setDraft: draft => {
       store.setState({draft, selection: null});
-      writeDraft();
+      scheduleWrite();
     },
     retryFailedWrite: () => {
       if (!store.getState().isStored) {
-        writeDraft();
+        scheduleWrite();
       }
     },
   };

@@ -1,4 +1,5 @@
 import {
+  type DraftEntry,
   type DraftSet,
   findInvalidField,
   isSetDone,
@@ -9,17 +10,31 @@ import {
   updateEntry,
   updateSets,
 } from '@chalkspot/core/workouts/draftEdits';
-import {parseSetField} from '@chalkspot/core/workouts/setValues';
+import {parseSetField, stepSetField} from '@chalkspot/core/workouts/setValues';
 import type {DraftStore, FieldSelection} from './draftStore';
 
-export type FieldAddress = Pick<FieldSelection, 'entryId' | 'setId' | 'field'>;
+type SetAddress = Pick<FieldSelection, 'entryId' | 'setId'>;
+
+export type FieldAddress = SetAddress & Pick<FieldSelection, 'field'>;
+
+const findEntry = (
+  store: DraftStore,
+  entryId: string,
+): DraftEntry | undefined =>
+  store.getState().draft?.entries.find(({id}) => id === entryId);
+
+const findSet = (
+  store: DraftStore,
+  {entryId, setId}: SetAddress,
+): DraftSet | undefined =>
+  findEntry(store, entryId)?.sets.find(({id}) => id === setId);
 
 export const selectField = (
   store: DraftStore,
   address: FieldAddress,
   {isTyping = false, isRequired = false} = {},
 ): void => {
-  const {draft, selection} = store.getState();
+  const {selection} = store.getState();
   const {entryId, setId, field} = address;
   if (selection?.setId === setId && selection.field === field) {
     store.setState({
@@ -31,10 +46,10 @@ export const selectField = (
     });
     return;
   }
-  const entry = draft?.entries.find(({id}) => id === entryId);
+  const entry = findEntry(store, entryId);
   const carrySetIds =
     entry && field === 'weight' ? listCarrySetIds(entry, setId) : [];
-  const initialText = entry?.sets.find(({id}) => id === setId)?.[field] ?? '';
+  const initialText = findSet(store, address)?.[field] ?? '';
   store.setState({
     selection: {
       entryId,
@@ -69,12 +84,27 @@ export const setSelectedText = (store: DraftStore, text: string): void => {
   }
 };
 
-/** Ticks or unticks `set`, and returns whether it is now done. An invalid field is selected instead of ticking. */
+export const stepSelectedField = (store: DraftStore, delta: number): void => {
+  const {selection} = store.getState();
+  const set = selection && findSet(store, selection);
+  if (set) {
+    setSelectedText(
+      store,
+      stepSetField(selection.field, set[selection.field], delta),
+    );
+  }
+};
+
+/** Ticks or unticks a set, and returns whether it is now done. An invalid field is selected instead of ticking. */
 export const toggleSetDone = (
   store: DraftStore,
-  entryId: string,
-  set: DraftSet,
+  address: SetAddress,
 ): boolean => {
+  const {entryId} = address;
+  const set = findSet(store, address);
+  if (!set) {
+    return false;
+  }
   if (isSetDone(set)) {
     store.editEntry(entryId, entry =>
       updateSets(entry, [set.id], {doneAtMs: null}),

@@ -41,6 +41,7 @@ const DraftEditor = ({slot, header}: Props): React.JSX.Element => {
   const {scrollProps, contentRef, revealView} = useScrollReveal(entryIds);
   const editor = useMemo<Editor>(
     () => ({
+      t,
       slot,
       store,
       revealView,
@@ -50,7 +51,7 @@ const DraftEditor = ({slot, header}: Props): React.JSX.Element => {
         }
       },
     }),
-    [slot, store, revealView, showToast],
+    [t, slot, store, revealView, showToast],
   );
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import {createContext} from 'react';
 import type {View} from 'react-native';
 import {useStore} from 'zustand';
@@ -7,6 +8,8 @@ import type {DraftState, DraftStore} from '../../../stores/workouts/draftStore';
 
 /** Constant while an editor is mounted, so reading it never re-renders a row. */
 export interface Editor {
+  /** Shared, because a `useTranslation` in every cell slows the first render. */
+  t: TFunction;
   slot: DraftSlot;
   store: DraftStore;
   /** Scrolls just far enough to show `view`. */

@@ -3,7 +3,6 @@ import {appendSet, numberSets} from '@chalkspot/core/workouts/draftEdits';
 import type {SummariesByExercise} from '@chalkspot/core/workouts/overlay';
 import {findNewRecords} from '@chalkspot/core/workouts/records';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {useShallow} from 'zustand/react/shallow';
@@ -43,14 +42,43 @@ const selectRecordSetIds = (
   ).map(({lift}) => lift.id);
 };
 
+const AddSetButton = memo(
+  ({
+    entryId,
+    exerciseName,
+  }: {
+    entryId: string;
+    exerciseName: string;
+  }): React.JSX.Element => {
+    const {t, store, showLimitError} = useEditor();
+    return (
+      <Button
+        variant="text"
+        isCompact
+        icon="plus"
+        label={t('workouts.logger.addSet')}
+        accessibilityLabel={t('workouts.logger.addSetTo', {
+          exercise: exerciseName,
+        })}
+        onPress={() =>
+          showLimitError(
+            store.editEntry(entryId, current =>
+              appendSet(current, createUuid()),
+            ),
+          )
+        }
+      />
+    );
+  },
+);
+
 /** Subscribes to its own entry, so an edit in another card does not render it. */
 const ExerciseCard = ({
   entryId,
   exercises,
   summaries,
 }: Props): React.JSX.Element | null => {
-  const {t} = useTranslation();
-  const {store, showLimitError} = useEditor();
+  const {t} = useEditor();
   const entry = useDraftState(({draft}) =>
     draft?.entries.find(({id}) => id === entryId),
   );
@@ -85,22 +113,7 @@ const ExerciseCard = ({
           isRecord={recordSetIds.includes(numberedSet.set.id)}
         />
       ))}
-      <Button
-        variant="text"
-        isCompact
-        icon="plus"
-        label={t('workouts.logger.addSet')}
-        accessibilityLabel={t('workouts.logger.addSetTo', {
-          exercise: exerciseName,
-        })}
-        onPress={() =>
-          showLimitError(
-            store.editEntry(entryId, current =>
-              appendSet(current, createUuid()),
-            ),
-          )
-        }
-      />
+      <AddSetButton entryId={entryId} exerciseName={exerciseName} />
     </Card>
   );
 };

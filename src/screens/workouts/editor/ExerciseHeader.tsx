@@ -1,6 +1,5 @@
 import type {Target} from '@chalkspot/core/workouts/programSchemas';
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
@@ -22,8 +21,7 @@ const ExerciseHeader = ({
   target,
   note,
 }: Props): React.JSX.Element => {
-  const {t} = useTranslation();
-  const {store} = useEditor();
+  const {t, store} = useEditor();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => {
     store.setState({selection: null});

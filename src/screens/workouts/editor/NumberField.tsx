@@ -1,5 +1,4 @@
-import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, useEffect, useRef} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
@@ -37,8 +36,7 @@ const NumberField = ({
   isSelected,
   isRowTyping,
 }: Props): React.JSX.Element => {
-  const {t} = useTranslation();
-  const {store} = useEditor();
+  const {t, store} = useEditor();
   const inputRef = useRef<TextInput>(null);
   const address = {entryId, setId, field};
   const label = t(`workouts.logger.fieldLabels.${field}`, {setName});
@@ -129,4 +127,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default NumberField;
+export default memo(NumberField);

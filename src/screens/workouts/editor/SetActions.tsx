@@ -4,7 +4,6 @@ import {
   updateSets,
 } from '@chalkspot/core/workouts/draftEdits';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type AccessibilityProps, StyleSheet, View} from 'react-native';
 import Icon, {type IconName} from '../../../components/Icon';
 import Text from '../../../components/Text';
@@ -40,9 +39,8 @@ const Action = ({
 );
 
 const SetActions = ({selection, isWarmUp}: Props): React.JSX.Element => {
-  const {t} = useTranslation();
   const {showToast} = useToast();
-  const {store, showLimitError} = useEditor();
+  const {t, store, showLimitError} = useEditor();
   const {entryId, setId, isTyping} = selection;
 
   const removeWithUndo = (): void => {

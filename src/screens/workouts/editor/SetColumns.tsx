@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../components/Text';
 import {colors, MIN_TOUCH_SIZE, spacing} from '../../../theme';
@@ -15,8 +14,7 @@ export const MAX_COLUMN_FONT_SCALE = 1.3;
 
 /** The headings above the set rows. */
 const SetColumns = (): React.JSX.Element => {
-  const {t} = useTranslation();
-  const {slot} = useEditor();
+  const {t, slot} = useEditor();
   return (
     <View aria-hidden style={columnStyles.row}>
       {COLUMNS_BY_SLOT[slot].map(column => (

@@ -3,18 +3,17 @@ import {
   BAR_WEIGHT_KG,
   listPlatesPerSide,
 } from '@chalkspot/core/workouts/plates';
-import {
-  parseSetField,
-  type SetField,
-  stepSetField,
-} from '@chalkspot/core/workouts/setValues';
+import {parseSetField, type SetField} from '@chalkspot/core/workouts/setValues';
 import type {TFunction} from 'i18next';
-import {useTranslation} from 'react-i18next';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import type {FieldSelection} from '../../../stores/workouts/draftStore';
-import {setSelectedText} from '../../../stores/workouts/setEditing';
+import {
+  setSelectedText,
+  stepSelectedField,
+} from '../../../stores/workouts/setEditing';
 import {colors, radii, spacing} from '../../../theme';
 import {formatStep} from '../format';
 import {useEditor} from './EditorContext';
@@ -22,35 +21,51 @@ import SetActions from './SetActions';
 
 const STEPS = {weight: [-2.5, -0.5, 0.5, 2.5], reps: [-1, 1]};
 
+interface ValueButtonProps {
+  label: string;
+  accessibilityLabel?: string;
+  onPress(): void;
+}
+
 interface Props {
   set: DraftSet;
   selection: FieldSelection;
   isBarbell: boolean;
 }
 
-interface ValueButton {
-  label: string;
-  accessibilityLabel?: string;
-  nextText: string;
-}
+const ValueButton = ({
+  label,
+  accessibilityLabel,
+  onPress,
+}: ValueButtonProps): React.JSX.Element => (
+  <Touchable
+    aria-label={accessibilityLabel}
+    onPress={onPress}
+    style={styles.button}>
+    <Text
+      variant="heading"
+      color={colors.primary}
+      isCentered
+      numberOfLines={1}
+      adjustsFontSizeToFit>
+      {label}
+    </Text>
+  </Touchable>
+);
 
-/** Returns the steppers, or the two nearest weights when `text` is off the step. */
-const listValueButtons = (
-  t: TFunction,
-  field: SetField,
-  text: string,
-): ValueButton[] =>
-  parseSetField(field, text).suggestions?.map(weightKg => ({
-    label: t('workouts.logger.useWeight', {weightKg}),
-    nextText: String(weightKg),
-  })) ??
-  STEPS[field].map(step => ({
-    label: formatStep(step),
-    accessibilityLabel: t(`workouts.logger.stepLabels.${field}`, {
-      step: formatStep(step),
-    }),
-    nextText: stepSetField(field, text, step),
-  }));
+const Steppers = memo(({field}: {field: SetField}): React.JSX.Element[] => {
+  const {t, store} = useEditor();
+  return STEPS[field].map(step => (
+    <ValueButton
+      key={step}
+      label={formatStep(step)}
+      accessibilityLabel={t(`workouts.logger.stepLabels.${field}`, {
+        step: formatStep(step),
+      })}
+      onPress={() => stepSelectedField(store, step)}
+    />
+  ));
+});
 
 const describePlates = (t: TFunction, weightKg: number): string =>
   weightKg === BAR_WEIGHT_KG
@@ -62,35 +77,24 @@ const describePlates = (t: TFunction, weightKg: number): string =>
 
 /** The steppers, plates and actions under the selected row. */
 const SetControls = ({set, selection, isBarbell}: Props): React.JSX.Element => {
-  const {t} = useTranslation();
-  const {store} = useEditor();
+  const {t, store} = useEditor();
   const {field} = selection;
+  const {suggestions} = parseSetField(field, set[field]);
   const weightKg = parseSetField('weight', set.weight).value ?? 0;
   return (
     <View style={styles.container}>
-      <View style={styles.steppers}>
-        {listValueButtons(t, field, set[field]).map(
-          ({label, accessibilityLabel, nextText}) => (
-            <Touchable
-              key={label}
-              aria-label={accessibilityLabel}
-              onPress={() => setSelectedText(store, nextText)}
-              style={styles.stepper}>
-              <Text
-                variant="heading"
-                color={colors.primary}
-                isCentered
-                numberOfLines={1}
-                adjustsFontSizeToFit>
-                {label}
-              </Text>
-            </Touchable>
-          ),
-        )}
+      <View style={styles.buttons}>
+        {suggestions?.map(suggestedKg => (
+          <ValueButton
+            key={suggestedKg}
+            label={t('workouts.logger.useWeight', {weightKg: suggestedKg})}
+            onPress={() => setSelectedText(store, String(suggestedKg))}
+          />
+        )) ?? <Steppers field={field} />}
       </View>
-      {isBarbell && weightKg >= BAR_WEIGHT_KG && (
+      {isBarbell && (
         <Text variant="caption" isCentered style={styles.plates}>
-          {describePlates(t, weightKg)}
+          {weightKg >= BAR_WEIGHT_KG && describePlates(t, weightKg)}
         </Text>
       )}
       <SetActions selection={selection} isWarmUp={set.warmUp} />
@@ -100,14 +104,15 @@ const SetControls = ({set, selection, isBarbell}: Props): React.JSX.Element => {
 
 const styles = StyleSheet.create({
   container: {paddingHorizontal: spacing.md, paddingTop: 6},
-  steppers: {flexDirection: 'row', gap: spacing.sm},
-  stepper: {
+  buttons: {flexDirection: 'row', gap: spacing.sm},
+  button: {
     flex: 1,
     justifyContent: 'center',
     borderRadius: radii.card,
     backgroundColor: colors.row,
   },
-  plates: {paddingTop: spacing.sm},
+  // The line keeps its height while empty, so typing does not move the rows below.
+  plates: {minHeight: 16, marginTop: spacing.sm},
 });
 
 export default SetControls;

@@ -6,20 +6,16 @@ import {
   type SetField,
 } from '@chalkspot/core/workouts/setValues';
 import {memo, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
-import {useSession} from '../../../contexts/SessionContext';
 import type {FieldSelection} from '../../../stores/workouts/draftStore';
-import {toggleSetDone} from '../../../stores/workouts/setEditing';
-import {colors, radii, spacing, toneColors} from '../../../theme';
-import {formatLift} from '../format';
+import {spacing, toneColors} from '../../../theme';
 import {useDraftState, useEditor} from './EditorContext';
 import NumberField from './NumberField';
-import {columnStyles, MAX_COLUMN_FONT_SCALE} from './SetColumns';
+import {columnStyles} from './SetColumns';
 import SetControls from './SetControls';
+import SetLabel from './SetLabel';
+import SetTick from './SetTick';
 
 interface Props extends NumberedSet {
   entryId: string;
@@ -52,9 +48,7 @@ const SetRow = ({
   isBarbell,
   isRecord,
 }: Props): React.JSX.Element => {
-  const {t} = useTranslation();
-  const {slot, store, revealView} = useEditor();
-  const {restTimer} = useSession().workouts;
+  const {t, slot, revealView} = useEditor();
   const selection = useDraftState(state =>
     state.selection?.setId === set.id ? state.selection : null,
   );
@@ -78,12 +72,6 @@ const SetRow = ({
     return () => revealView(null);
   }, [selection, revealView]);
 
-  const toggleDone = (): void => {
-    if (toggleSetDone(store, entryId, set) && slot === 'active') {
-      restTimer.startRest(exerciseId);
-    }
-  };
-
   return (
     <View ref={containerRef} collapsable={false}>
       <View
@@ -91,32 +79,12 @@ const SetRow = ({
           columnStyles.row,
           isDone && slot === 'active' && styles.doneRow,
         ]}>
-        <View style={columnStyles.set}>
-          {isRecord ? (
-            <View
-              accessible
-              role="img"
-              aria-label={t('workouts.summary.newRecord')}>
-              <Icon name="trophy" size={22} color={colors.trophy} />
-            </View>
-          ) : (
-            <Text
-              variant="strong"
-              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-              color={set.warmUp ? toneColors.warning.text : undefined}>
-              {set.warmUp ? t('workouts.logger.warmUpMark') : setNumber}
-            </Text>
-          )}
-        </View>
-        {slot === 'active' && (
-          <Text
-            variant="caption"
-            isCentered
-            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-            style={columnStyles.lastTime}>
-            {lastSet ? formatLift(t, lastSet, 'shortLift') : '–'}
-          </Text>
-        )}
+        <SetLabel
+          setNumber={setNumber}
+          isWarmUp={set.warmUp}
+          isRecord={isRecord}
+          lastSet={lastSet}
+        />
         {SET_FIELDS.map(field => (
           <NumberField
             key={field}
@@ -131,18 +99,13 @@ const SetRow = ({
             isRowTyping={selection?.isTyping ?? false}
           />
         ))}
-        <Touchable
-          role="checkbox"
-          aria-checked={isDone}
-          aria-label={t('workouts.logger.doneLabel', {setName})}
-          hitSlop={{right: spacing.md}}
-          onPress={toggleDone}
-          style={[columnStyles.done, styles.tick, isDone && styles.doneTick]}>
-          <Icon
-            name="check-bold"
-            color={isDone ? colors.onPrimary : colors.tabBar}
-          />
-        </Touchable>
+        <SetTick
+          entryId={entryId}
+          exerciseId={exerciseId}
+          setId={set.id}
+          setName={setName}
+          isDone={isDone}
+        />
       </View>
       {errorMessage !== undefined && (
         <Text
@@ -164,17 +127,6 @@ const SetRow = ({
 
 const styles = StyleSheet.create({
   doneRow: {backgroundColor: toneColors.good.fill},
-  tick: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.card,
-  },
-  doneTick: {
-    borderColor: toneColors.good.text,
-    backgroundColor: toneColors.good.text,
-  },
   error: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
 });
 
