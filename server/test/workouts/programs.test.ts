@@ -4,9 +4,11 @@ import {
   workoutRoutes,
 } from '@chalkspot/core/workouts/contract';
 import {
+  computeProgress,
   findCurrentProgram,
   findNextDay,
 } from '@chalkspot/core/workouts/programs';
+import fc from 'fast-check';
 import {expect} from 'vitest';
 import {
   buildTestProgram,
@@ -121,4 +123,36 @@ test('refuses a 21st program', async ({gym, member}) => {
   await expect(assignProgram(gym, member)).rejects.toMatchObject({
     code: 'program_limit',
   });
+});
+
+test('progress equals a full replay after each of 120 seeded saves, moves and deletes', async ({
+  gym,
+  member,
+}) => {
+  const {days} = await assignProgram(gym, member);
+  const workoutsByIndex = new Map();
+  const operations = fc.sample(
+    fc.tuple(fc.nat(19), fc.nat(4), fc.integer({min: 10, max: 28})),
+    {seed: 20270107, numRuns: 120, unbiased: true},
+  );
+
+  for (const [editIndex, [index, variant, startDay]] of operations.entries()) {
+    const id = workoutsByIndex.get(index)?.id ?? randomUUID();
+    if (variant === 4) {
+      await member.fetchRoute(workoutRoutes.deleteWorkout, {params: {id}});
+      workoutsByIndex.delete(index);
+    } else {
+      const workout = buildTestWorkout([], {
+        id,
+        programDayId: days[variant % 2].id,
+        startedAt: `2026-12-${startDay}T17:00:00Z`,
+        editedAt: new Date(editIndex).toISOString(),
+      });
+      workoutsByIndex.set(index, await putWorkout(member, workout));
+    }
+
+    expect(await listPrograms(member)).toMatchObject([
+      computeProgress(days, [...workoutsByIndex.values()]),
+    ]);
+  }
 });
