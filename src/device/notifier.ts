@@ -9,6 +9,7 @@ import notifee, {
 import {Platform} from 'react-native';
 import {en} from '../i18n/en';
 import type {LocalNotification, Notifier} from '../services/push';
+import {colors} from '../theme';
 import {createTapSubscriber} from './notificationTaps';
 
 const CHANNEL_ID = 'alerts';
@@ -38,6 +39,8 @@ const buildNotification = async ({
     data: link === null ? {} : {link},
     android: {
       channelId: CHANNEL_ID,
+      smallIcon: 'ic_mark',
+      color: colors.primary,
       pressAction: {id: 'default'},
       style: {type: AndroidStyle.BIGTEXT, text: escapeNotificationText(body)},
     },
