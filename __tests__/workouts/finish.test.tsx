@@ -83,6 +83,19 @@ describe('on a full disk', () => {
     ).toBeOnTheScreen();
   });
 
+  test('an exercise keeps its name after an offline restart without the caches', async () => {
+    const started = await renderLogger([]);
+    await pressControl('Add exercise');
+    spyOnWrites(started.services).mockRejectedValueOnce(new Error('ENOSPC'));
+    await pressControl('Pull-up');
+
+    act(() => started.services.setConnected(false));
+    await restartApp(started);
+    await pressControl('Resume Workout');
+
+    expect(screen.getByText('Pull-up')).toBeOnTheScreen();
+  });
+
   test('Finish uploads directly', async () => {
     const {services} = await renderLogger([BENCH_SET]);
     spyOnWrites(services).mockRejectedValue(new Error('ENOSPC'));

@@ -25,6 +25,8 @@ const draftSetSchema = z.object({
 const draftEntrySchema = z.object({
   id: z.string(),
   exerciseId: z.string(),
+  /** Stored here because a full disk evicts the cached exercises. */
+  exerciseName: z.string().optional(),
   note: z.string(),
   target: targetSchema.nullable(),
   sets: z.array(draftSetSchema),

@@ -16,8 +16,9 @@ type EntryFactory = (
 export const useEntryFactory = (): EntryFactory => {
   const {exercises} = useExercises();
   const {summaries} = useExerciseSummaries();
-  return (exerciseId, target, exercise = exercises.get(exerciseId)) =>
-    createEntry(
+  return (exerciseId, target, exercise = exercises.get(exerciseId)) => ({
+    exerciseName: exercise?.name,
+    ...createEntry(
       {
         exerciseId,
         target,
@@ -25,5 +26,6 @@ export const useEntryFactory = (): EntryFactory => {
         lastResult: summaries.get(exerciseId)?.lastResult,
       },
       createUuid,
-    );
+    ),
+  });
 };

@@ -11,6 +11,7 @@ import {v4 as createUuid} from 'uuid';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useSession} from '../../contexts/SessionContext';
 import {useToast} from '../../contexts/ToastContext';
+import {useExercises} from '../../queries/workouts';
 import type {DraftSlot} from '../../routes';
 import {useEntryFactory} from './useEntryFactory';
 
@@ -35,12 +36,17 @@ export const useWorkoutStarter = (): WorkoutStarter => {
   const navigation = useAppNavigation();
   const {showToast} = useToast();
   const {drafts} = useSession().workouts;
+  const {exercises} = useExercises();
   const buildEntry = useEntryFactory();
 
   const openEditor = (slot: DraftSlot, draft: Draft): void => {
     const openDraft = drafts[slot].getState().draft;
     if (!openDraft?.isEdited) {
-      drafts[slot].setDraft(draft);
+      const entries = draft.entries.map(entry => ({
+        ...entry,
+        exerciseName: exercises.get(entry.exerciseId)?.name,
+      }));
+      drafts[slot].setDraft({...draft, entries});
     } else if (openDraft.id !== draft.id) {
       showToast({tone: 'info', message: t(EDITORS[slot].conflictKey)});
     }

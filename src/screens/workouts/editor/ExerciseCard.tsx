@@ -91,7 +91,8 @@ const ExerciseCard = ({
     return null;
   }
   const {exerciseId, target, note, sets} = entry;
-  const exerciseName = getExerciseName(t, exercises, exerciseId);
+  const exerciseName =
+    entry.exerciseName ?? getExerciseName(t, exercises, exerciseId);
   const lastSets = summaries?.get(exerciseId)?.lastResult?.sets ?? [];
   return (
     <Card style={styles.card}>
