@@ -1,5 +1,6 @@
 import {DAY_MS} from '@chalkspot/core/time';
 import {act, screen} from '@testing-library/react-native';
+import {advanceTime} from '../support/app';
 import {
   listUploadedWorkouts,
   pressControl,
@@ -105,6 +106,21 @@ describe('on a full disk', () => {
 
     expect(screen.getByText('Synced with your gym.')).toBeOnTheScreen();
     expect(listUploadedWorkouts(services)).toHaveLength(1);
+  });
+
+  test('a change made during a slow direct upload is uploaded too', async () => {
+    const {services} = await renderLogger([BENCH_SET]);
+    spyOnWrites(services).mockRejectedValue(new Error('ENOSPC'));
+    services.api.faults.delayMs = 1000;
+    await pressControl('Bench press set 1 done');
+    await pressControl('Finish');
+
+    await typeInField('Bench press set 1 reps', '6');
+    await advanceTime(2000);
+
+    expect(listUploadedWorkouts(services).at(-1).sets).toMatchObject([
+      {reps: 6},
+    ]);
   });
 
   test('Finish while offline keeps the workout open', async () => {

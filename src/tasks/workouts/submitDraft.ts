@@ -23,6 +23,14 @@ export const submitDraft = async (
   if (!(await submitUpload(session, {kind: 'workout', workout}))) {
     return undefined;
   }
+  // On a full disk the submission waits for the network, and the member can edit meanwhile.
+  const currentDraft = draftStore.getState().draft;
+  if (currentDraft?.id !== draft.id) {
+    return workout;
+  }
+  if (currentDraft !== draft) {
+    return submitDraft(session, draftStore, finishTime);
+  }
   draftStore.setDraft(null);
   return workout;
 };

@@ -28,6 +28,7 @@ const WorkoutSummary = ({
       <ScrollContent>
         <NewRecords reports={reports} />
         <WorkoutStats overview={overview} />
+        <SyncNotice workoutId={overview.id} />
         <SectionHeader
           title={t('workouts.summary.exercises')}
           detail={
@@ -48,7 +49,6 @@ const WorkoutSummary = ({
             trailing={<ChangePill report={report} />}
           />
         ))}
-        <SyncNotice workoutId={overview.id} />
       </ScrollContent>
       <View style={{paddingBottom}}>
         <Button label={t('common.done')} onPress={navigation.goBack} />
