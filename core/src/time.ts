@@ -1,4 +1,5 @@
-import {TZDate} from '@date-fns/tz';
+import {TZDate, tzOffset} from '@date-fns/tz';
+import {UTCDateMini} from '@date-fns/utc';
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
@@ -18,12 +19,32 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const CALENDAR_DATE_PATTERN = 'yyyy-MM-dd';
 
-/** Formats `instant` as seen in `timezone`, with a date-fns `pattern`. */
+/** Returns how far clocks in `timezone` are ahead of UTC at `instant`. */
+export const getUtcOffsetMinutes = (
+  instant: Instant,
+  timezone: string,
+): number => tzOffset(timezone, new Date(instant));
+
+/**
+ * Formats `instant` as seen in `timezone`, with a date-fns `pattern` that has no
+ * zone tokens. It reads the offset once; a TZDate reads it about ten times, which
+ * is slow with the phone's Intl polyfill.
+ */
 export const formatInstant = (
   instant: Instant,
   timezone: string,
   pattern: string,
-): string => format(new TZDate(new Date(instant), timezone), pattern);
+): string => {
+  const offsetMs = getUtcOffsetMinutes(instant, timezone) * MINUTE_MS;
+  return format(
+    new UTCDateMini(new Date(instant).getTime() + offsetMs),
+    pattern,
+  );
+};
+
+/** Returns a label such as `GMT+5:30`. */
+export const formatUtcOffset = (instant: Instant, timezone: string): string =>
+  format(new TZDate(new Date(instant), timezone), 'O');
 
 /** Formats `date` with a date-fns `pattern`, identically in every zone. */
 export const formatCalendarDate = (

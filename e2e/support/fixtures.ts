@@ -14,6 +14,7 @@ import {
   TEST_NOW,
   type TestServer,
 } from '../../dev/harness/testServer';
+import {restoreDateSubclasses} from './dateSubclasses';
 import {Phone} from './Phone';
 
 interface WorkerFixtures {
@@ -64,6 +65,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
         ...options,
       });
       await context.clock.install({time: server.clock.getNow()});
+      await restoreDateSubclasses(context);
       const phone = new Phone(await context.newPage());
       phones.push(phone);
       await phone.page.goto(appUrl);

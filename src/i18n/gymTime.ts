@@ -1,17 +1,18 @@
-import {formatInstant, type Instant} from '@chalkspot/core/time';
-import {format} from 'date-fns/format';
+import {
+  formatInstant,
+  getUtcOffsetMinutes,
+  type Instant,
+} from '@chalkspot/core/time';
 import type {TFunction} from 'i18next';
 import {DATE_PATTERNS} from './datePatterns';
-
-const UTC_OFFSET_PATTERN = 'xxx';
 
 /** True when the phone's clock and clocks in `timezone` show different times at `instant`. */
 export const isPhoneInOtherZone = (
   instant: Instant,
   timezone: string,
 ): boolean =>
-  format(instant, UTC_OFFSET_PATTERN) !==
-  formatInstant(instant, timezone, UTC_OFFSET_PATTERN);
+  -new Date(instant).getTimezoneOffset() !==
+  getUtcOffsetMinutes(instant, timezone);
 
 /** Formats the time of day in the gym's zone, and says so when the phone's zone differs. */
 export const formatLabelledGymTime = (

@@ -1,11 +1,9 @@
-import {formatInstant, type Instant} from '@chalkspot/core/time';
+import {formatUtcOffset, type Instant} from '@chalkspot/core/time';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Text from '../../components/Text';
 import {isPhoneInOtherZone} from '../../i18n/gymTime';
 import {useGym} from '../../queries/gyms';
-
-const ZONE_PATTERN = 'O';
 
 /** Shown only when the phone's zone differs from the gym's at `instant`. */
 const GymTimeNote = ({
@@ -18,7 +16,7 @@ const GymTimeNote = ({
   if (!isPhoneInOtherZone(instant, timezone)) {
     return null;
   }
-  const zone = formatInstant(instant, timezone, ZONE_PATTERN);
+  const zone = formatUtcOffset(instant, timezone);
   return (
     <View>
       <Text variant="caption" isCentered>
