@@ -1,10 +1,8 @@
 import type {
-  AnyRouteInput,
   Route,
   RouteInput,
   RouteResponse,
 } from '@chalkspot/core/contract/route';
-import type {Page} from '@chalkspot/core/contract/schemas';
 import {
   type InfiniteData,
   type QueryMeta,
@@ -18,18 +16,10 @@ import {
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {z} from 'zod';
-import {
-  createRouteQuery,
-  getPagedRouteKey,
-  invalidateRoutes,
-} from '../api/routeQueries';
+import {createPagedRouteQuery, type PagedRoute} from '../api/pagedRouteQuery';
+import {createRouteQuery, invalidateRoutes} from '../api/routeQueries';
 import {useSession} from '../contexts/SessionContext';
 import {useToast} from '../contexts/ToastContext';
-
-type PagedRoute = Route & {
-  query: z.ZodType;
-  response: z.ZodType<Page<unknown>>;
-};
 
 type PageOf<R extends PagedRoute> = z.output<R['response']>;
 
@@ -79,17 +69,8 @@ export const usePagedRouteQuery = <R extends PagedRoute>(
   input: RouteInput<R>,
   options?: PagedQueryOptions,
 ): PagedRouteQueryResult<R> => {
-  const {api} = useSession();
-  const fetchPage = (cursor: string | undefined): Promise<PageOf<R>> =>
-    api.callRoute(route, {
-      ...input,
-      query: {...(input as AnyRouteInput).query, cursor},
-    }) as Promise<PageOf<R>>;
   const query = useInfiniteQuery({
-    queryKey: getPagedRouteKey(route, input),
-    queryFn: ({pageParam}) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: lastPage => lastPage.nextCursor,
+    ...createPagedRouteQuery(useSession().api, route, input),
     ...options,
   });
   const items = useMemo(

@@ -1,5 +1,6 @@
 import {refreshReminders} from './classes/reminders';
 import type {Runtime} from './runtime';
+import {flushUploadQueue} from './uploads/uploader';
 
 /** The work of one background fetch. It needs no screen. */
 export const syncInBackground = async (runtime: Runtime): Promise<void> => {
@@ -17,4 +18,5 @@ export const syncInBackground = async (runtime: Runtime): Promise<void> => {
       () => runtime.account.getState() === account,
     );
   }
+  await flushUploadQueue(account.session);
 };

@@ -14,11 +14,11 @@ import {
   type PagedRouteQueryResult,
   type RouteMutationResult,
   type RouteQueryResult,
+  usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
 } from '../routeHooks';
 import {MEMORY_ONLY_OPTIONS} from './queryOptions';
-import {useBillingPages} from './useBillingPages';
 
 const {getSummary, listInvoices, getInvoice, payInvoice, getStatement} =
   billingRoutes;
@@ -44,8 +44,8 @@ const listMonthTotals = (pages: InvoicePage[]): InvoicePage['monthTotals'] => {
 
 /** Until the server answers for `filter`, the cached unfiltered list is filtered on the phone. */
 export const useInvoices = (filter: InvoiceFilter): InvoiceList => {
-  const unfiltered = useBillingPages(listInvoices, {query: {}});
-  const {query, items} = useBillingPages(
+  const unfiltered = usePagedRouteQuery(listInvoices, {query: {}});
+  const {query, items} = usePagedRouteQuery(
     listInvoices,
     {query: filter},
     filter.search ? MEMORY_ONLY_OPTIONS : {},

@@ -11,10 +11,10 @@ import {
   type PagedRouteQueryResult,
   type RouteMutationResult,
   type RouteQueryResult,
+  usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
 } from '../routeHooks';
-import {useBillingPages} from './useBillingPages';
 
 const CONFIRMATION_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
@@ -36,7 +36,7 @@ export const useWallet = (
   );
 
 export const useWalletTxns = (): PagedRouteQueryResult<typeof listWalletTxns> =>
-  useBillingPages(listWalletTxns, {query: {}});
+  usePagedRouteQuery(listWalletTxns, {query: {}});
 
 /** Returns a function that reloads the balance, the wallet's activity and what is unpaid. */
 export const useRefreshBalances = (): (() => Promise<void>) => {

@@ -1,13 +1,8 @@
 import {classRoutes} from '@chalkspot/core/classes/contract';
 import type {Booking, BookingOutcome} from '@chalkspot/core/classes/records';
 import {isUpcomingBooking} from '@chalkspot/core/classes/rules';
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {createPagedRouteQuery} from '../../api/pagedRouteQuery';
 import {useSession} from '../../contexts/SessionContext';
 import {createUpcomingBookingsQuery} from '../../tasks/classes/classQueries';
 import {useShareFile} from '../files';
@@ -15,6 +10,7 @@ import {
   type PagedRouteQueryResult,
   type RouteMutationResult,
   type RouteQueryResult,
+  usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
 } from '../routeHooks';
@@ -50,14 +46,10 @@ export const useUpcomingBookings = (
 
 export const usePastBookings = (
   outcome: BookingOutcome | undefined,
-): PagedRouteQueryResult<typeof classRoutes.listBookings> => {
-  const query = useInfiniteQuery(
-    createPagedRouteQuery(useSession().api, classRoutes.listBookings, {
-      query: {when: 'past', outcome},
-    }),
-  );
-  return {query, items: query.data?.pages.flatMap(page => page.items) ?? []};
-};
+): PagedRouteQueryResult<typeof classRoutes.listBookings> =>
+  usePagedRouteQuery(classRoutes.listBookings, {
+    query: {when: 'past', outcome},
+  });
 
 export const useBookingTotals = (): RouteQueryResult<
   typeof classRoutes.getBookingTotals
