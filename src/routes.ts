@@ -20,6 +20,8 @@ export type TabStackParams = {
   Billing: {view?: 'invoices' | 'wallet'} | undefined;
   Invoice: {id: string};
   Statement: undefined;
+  Inbox: undefined;
+  NotificationSettings: undefined;
   Program: {id: string};
   WorkoutDetail: {id: string};
   ExerciseProgress: {exerciseId: string};

@@ -1,6 +1,7 @@
 import type {Services} from '../../src/services';
 import {checkout} from './standIns/checkout';
 import {fileService} from './standIns/files';
+import {healthService} from './standIns/health';
 import {connectivity, httpAdapter} from './standIns/network';
 import {createNotifier} from './standIns/notifier';
 import PdfView from './standIns/PdfView';
@@ -14,6 +15,7 @@ export const createBrowserServices = (): Services => ({
   connectivity,
   notifier: createNotifier(),
   files: fileService,
+  health: healthService,
   PdfView,
   checkout,
   crashReporter: {

@@ -9,13 +9,21 @@ import {
 } from '@chalkspot/server/gyms/provisioning';
 import type {RunningServer} from '@chalkspot/server/server';
 import {createHttpClient} from '../harness/httpClient';
+import {activityDemo} from './activity';
 import {billingDemo} from './billing';
 import {classesDemo} from './classes';
 import {type Demo, DEMO_GYM} from './demo';
 import {seedMembers} from './members';
+import {notificationsDemo} from './notifications';
 import {workoutsDemo} from './workouts';
 
-const DEMO_AREAS = [classesDemo, workoutsDemo, billingDemo];
+const DEMO_AREAS = [
+  classesDemo,
+  workoutsDemo,
+  billingDemo,
+  activityDemo,
+  notificationsDemo,
+];
 
 export const OFFICE_ACTIONS = DEMO_AREAS.flatMap(area => area.actions);
 

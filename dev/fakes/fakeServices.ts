@@ -4,6 +4,7 @@ import type {LocalFile} from '../../src/services/files';
 import type {TokenVault} from '../../src/services/tokenVault';
 import {createMemoryStorage} from '../../src/stores/memoryStorage';
 import {createFakeApi, type FakeApi} from './fakeApi';
+import {createFakeHealth} from './fakeHealth';
 import {createFakeNotifier, type FakeNotifier} from './fakeNotifier';
 import FakePdfView from './FakePdfView';
 import {addDefaultFixtures} from './fixtures';
@@ -51,6 +52,7 @@ export const createFakeServices = (): FakeServices => {
       },
     },
     notifier: createFakeNotifier(),
+    health: createFakeHealth(),
     files: {
       downloadFile: async ({url, fileName, mimeType}) => ({
         statusCode: 200,

@@ -9,6 +9,7 @@ import {
   validatorCompiler,
 } from '@fastify/type-provider-zod';
 import fastify, {type FastifyInstance, LogController} from 'fastify';
+import {registerActivityRoutes} from './activity/routes';
 import {registerPasswordPage} from './auth/passwordPageRoutes';
 import {registerAuthRoutes} from './auth/routes';
 import {registerBillingRoutes} from './billing/routes';
@@ -86,6 +87,7 @@ export const buildApp = async (
   registerReviewRoutes(router, context);
   registerWorkoutRoutes(router, context);
   registerBillingRoutes(router, context);
+  registerActivityRoutes(router, context);
   registerNotificationRoutes(router, context, pushListener);
   await app.register(scope => registerPasswordPage(scope, context));
   return app;

@@ -6,6 +6,7 @@ import {createCheckout} from './checkout';
 import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crashReporter';
 import {createFileService} from './files';
+import {createHealthService} from './health';
 import {createNotifier} from './notifier';
 import PdfView from './PdfView';
 import {createTokenVault} from './tokenVault';
@@ -19,6 +20,7 @@ export const createDeviceServices = (): Services => ({
   connectivity: createConnectivity(),
   notifier: createNotifier(),
   files: createFileService(),
+  health: createHealthService(),
   PdfView,
   checkout: createCheckout(),
 });

@@ -5,8 +5,10 @@ import {
 import type {TabParams, TabStackParams} from '../routes';
 import Home from '../screens/home/Home';
 import More from '../screens/more/More';
+import {activityScreens} from './activityScreens';
 import {billingScreens} from './billingScreens';
 import {classScreens} from './classScreens';
+import {notificationScreens} from './notificationScreens';
 import {Stack, STACK_OPTIONS} from './stack';
 import TabBar from './TabBar';
 import {workoutScreens} from './workoutScreens';
@@ -25,6 +27,8 @@ const TabStack = ({
     {classScreens}
     {workoutScreens}
     {billingScreens}
+    {notificationScreens}
+    {activityScreens}
   </Stack.Navigator>
 );
 
@@ -42,6 +46,9 @@ const Tabs = (): React.JSX.Element => (
     </Tab.Screen>
     <Tab.Screen name="WorkoutsTab">
       {() => <TabStack firstScreen="Workouts" />}
+    </Tab.Screen>
+    <Tab.Screen name="ActivityTab">
+      {() => <TabStack firstScreen="Activity" />}
     </Tab.Screen>
     <Tab.Screen name="MoreTab">
       {() => <TabStack firstScreen="More" />}

@@ -4,6 +4,7 @@ import type {Checkout} from './billing';
 import type {Connectivity} from './connectivity';
 import type {CrashReporter} from './crashReporter';
 import type {FileService} from './files';
+import type {HealthService} from './health';
 import type {PdfViewProps} from './pdfView';
 import type {Notifier} from './push';
 import type {KeyValueStorage} from './storage';
@@ -18,6 +19,7 @@ export interface Services {
   connectivity: Connectivity;
   notifier: Notifier;
   files: FileService;
+  health: HealthService;
   PdfView: ComponentType<PdfViewProps>;
   checkout: Checkout;
   crashReporter: CrashReporter;

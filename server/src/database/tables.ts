@@ -1,3 +1,4 @@
+import type {ActivityTables} from '../activity/tables';
 import type {AuthTables} from '../auth/tables';
 import type {BillingTables} from '../billing/tables';
 import type {ClassTables} from '../classes/tables';
@@ -8,7 +9,8 @@ import type {ProfileTables} from '../profile/tables';
 import type {ReviewTables} from '../reviews/tables';
 import type {WorkoutTables} from '../workouts/tables';
 
-export type Tables = AuthTables &
+export type Tables = ActivityTables &
+  AuthTables &
   BillingTables &
   ClassTables &
   GymTables &

@@ -1,3 +1,4 @@
+import {activity} from './activity';
 import {auth} from './auth';
 import {billing} from './billing';
 import {classes} from './classes';
@@ -6,10 +7,12 @@ import {documents} from './documents';
 import {home} from './home';
 import {membership} from './membership';
 import {more} from './more';
+import {notifications} from './notifications';
 import {reviews} from './reviews';
 import {workouts} from './workouts';
 
 export const en = {
+  activity,
   auth,
   billing,
   classes,
@@ -18,6 +21,7 @@ export const en = {
   home,
   membership,
   more,
+  notifications,
   reviews,
   workouts,
 } as const;

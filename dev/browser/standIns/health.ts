@@ -1,0 +1,3 @@
+import type {HealthService} from '../../../src/services/health';
+
+export const healthService: HealthService = {};

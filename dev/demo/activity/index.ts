@@ -1,0 +1,3 @@
+import type {DemoArea} from '../demo';
+
+export const activityDemo: DemoArea = {seed: async () => {}, actions: []};

@@ -1,0 +1,3 @@
+import type {DemoArea} from '../demo';
+
+export const notificationsDemo: DemoArea = {seed: async () => {}, actions: []};

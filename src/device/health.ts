@@ -1,0 +1,3 @@
+import type {HealthService} from '../services/health';
+
+export const createHealthService = (): HealthService => ({});
