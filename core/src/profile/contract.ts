@@ -7,6 +7,7 @@ import {
   idSchema,
   nameSchema,
 } from '../contract/schemas';
+import {fitnessGoalSchema, phoneSchema, stepGoalSchema} from './fields';
 
 export const memberSchema = z.object({
   id: idSchema,
@@ -23,6 +24,17 @@ export const memberSchema = z.object({
   homeBranchId: idSchema,
 });
 
+const memberChangesSchema = z
+  .object({
+    name: nameSchema,
+    phone: phoneSchema.nullable(),
+    birthDate: dateSchema.nullable(),
+    fitnessGoal: fitnessGoalSchema.nullable(),
+    stepGoal: stepGoalSchema,
+    leaderboardOptIn: z.boolean(),
+  })
+  .partial();
+
 const officeMemberSchema = z.object({
   name: nameSchema,
   email: emailSchema,
@@ -30,6 +42,7 @@ const officeMemberSchema = z.object({
 });
 
 export type Member = z.infer<typeof memberSchema>;
+export type MemberChanges = z.infer<typeof memberChangesSchema>;
 export type OfficeMember = z.infer<typeof officeMemberSchema>;
 
 export const profileRoutes = {
@@ -38,6 +51,14 @@ export const profileRoutes = {
     path: '/me',
     summary: 'The signed-in member',
     access: 'anyMember',
+    response: memberSchema,
+  }),
+  updateMember: defineRoute({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Changes the fields that are sent; null clears an optional one',
+    access: 'activeMember',
+    body: memberChangesSchema,
     response: memberSchema,
   }),
 };

@@ -1,9 +1,16 @@
-import type {Member, OfficeMember} from '@chalkspot/core/profile/contract';
+import type {
+  Member,
+  MemberChanges,
+  OfficeMember,
+} from '@chalkspot/core/profile/contract';
+import {validateBirthDate} from '@chalkspot/core/profile/fields';
+import type {MemberCaller} from '../auth/callers';
 import type {Queryable} from '../database/connection';
 import {isConstraintViolation} from '../database/constraints';
 import {runWithRecordLock} from '../database/locks';
 import {assertBranchesInGym} from '../gyms/gyms';
 import {createNotFoundError, HttpError} from '../http/errors';
+import {requestDeviceSync} from '../notifications/notifications';
 
 /** Throws a 404 unless the member belongs to the gym. */
 export const getMember = (
@@ -30,6 +37,28 @@ export const getMember = (
     .where('id', '=', memberId)
     .where('gymId', '=', gymId)
     .executeTakeFirstOrThrow(() => createNotFoundError('member'));
+
+export const updateMember = async (
+  db: Queryable,
+  {gymId, memberId, authSessionId, today}: MemberCaller,
+  changes: MemberChanges,
+): Promise<Member> => {
+  const {name, ...columns} = changes;
+  const birthDateMessage =
+    columns.birthDate && validateBirthDate(columns.birthDate, today);
+  if (birthDateMessage) {
+    throw new HttpError(400, 'invalid_input', `birthDate: ${birthDateMessage}`);
+  }
+  if (Object.keys(changes).length > 0) {
+    await db
+      .updateTable('members')
+      .set({...columns, profileName: name})
+      .where('id', '=', memberId)
+      .execute();
+    await requestDeviceSync(db, memberId, authSessionId);
+  }
+  return getMember(db, gymId, memberId);
+};
 
 export const saveOfficeMember = async (
   db: Queryable,

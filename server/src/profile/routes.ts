@@ -4,7 +4,7 @@ import {
 } from '@chalkspot/core/profile/contract';
 import type {ServerContext} from '../context';
 import type {Router} from '../http/router';
-import {getMember, saveOfficeMember} from './members';
+import {getMember, saveOfficeMember, updateMember} from './members';
 
 export const registerProfileRoutes = (
   router: Router,
@@ -12,6 +12,9 @@ export const registerProfileRoutes = (
 ): void => {
   router.addRoute(profileRoutes.getMember, ({caller}) =>
     getMember(db, caller.gymId, caller.memberId),
+  );
+  router.addRoute(profileRoutes.updateMember, ({caller, body}) =>
+    updateMember(db, caller, body),
   );
   router.addRoute(profileOfficeRoutes.putMember, ({caller, params, body}) =>
     saveOfficeMember(db, caller.gymId, params.id, body),
