@@ -1,6 +1,12 @@
 const LINK_PREFIX = 'chalkspot://';
 
-const LINK_RESOURCES = ['bookings', 'invoices', 'wallet', 'workout'] as const;
+const LINK_RESOURCES = [
+  'bookings',
+  'invoices',
+  'membership',
+  'wallet',
+  'workout',
+] as const;
 
 type LinkResource = (typeof LINK_RESOURCES)[number];
 

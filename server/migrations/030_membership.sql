@@ -20,6 +20,7 @@ CREATE TABLE memberships (
   FOREIGN KEY (gym_id, member_id) REFERENCES members (gym_id, id)
 );
 CREATE INDEX ON memberships (member_id, start_date);
+CREATE INDEX ON memberships (gym_id, auto_renew_cancelled_at, id) WHERE auto_renew_cancelled_at IS NOT NULL;
 
 CREATE TABLE freeze_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -34,6 +35,7 @@ CREATE TABLE freeze_requests (
   FOREIGN KEY (gym_id, member_id) REFERENCES members (gym_id, id)
 );
 CREATE INDEX ON freeze_requests (member_id);
+CREATE INDEX ON freeze_requests (gym_id, created_at, id);
 CREATE UNIQUE INDEX freeze_requests_one_pending ON freeze_requests (member_id) WHERE status = 'pending';
 
 -- A term awaits renewal while it auto-renews and the back office has sent no

@@ -15,6 +15,7 @@ import {registerAuthRoutes} from './auth/routes';
 import {registerBillingRoutes} from './billing/routes';
 import {registerClassRoutes} from './classes/routes';
 import type {ServerContext} from './context';
+import {registerDocumentRoutes} from './documents/routes';
 import {registerGymRoutes} from './gyms/routes';
 import {addBodyParsers} from './http/bodyParsers';
 import {createNotFoundError, sendErrorResponse} from './http/errors';
@@ -83,6 +84,7 @@ export const buildApp = async (
   registerGymRoutes(router, context);
   registerProfileRoutes(router, context);
   registerMembershipRoutes(router, context);
+  registerDocumentRoutes(router, context);
   registerClassRoutes(router, context);
   registerReviewRoutes(router, context);
   registerWorkoutRoutes(router, context);

@@ -8,6 +8,7 @@ import {
   nameSchema,
 } from '../contract/schemas';
 import {fitnessGoalSchema, phoneSchema, stepGoalSchema} from './fields';
+import {PHOTO_CONTENT_TYPE, PHOTO_UPLOAD} from './photo';
 
 export const memberSchema = z.object({
   id: idSchema,
@@ -35,6 +36,8 @@ const memberChangesSchema = z
   })
   .partial();
 
+const photoThumbnailSchema = z.object({dataUri: z.string().nullable()});
+
 const officeMemberSchema = z.object({
   name: nameSchema,
   email: emailSchema,
@@ -43,6 +46,7 @@ const officeMemberSchema = z.object({
 
 export type Member = z.infer<typeof memberSchema>;
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
+export type PhotoThumbnail = z.infer<typeof photoThumbnailSchema>;
 export type OfficeMember = z.infer<typeof officeMemberSchema>;
 
 export const profileRoutes = {
@@ -60,6 +64,35 @@ export const profileRoutes = {
     access: 'activeMember',
     body: memberChangesSchema,
     response: memberSchema,
+  }),
+  putPhoto: defineRoute({
+    method: 'PUT',
+    path: '/me/photo',
+    summary: 'Replaces the profile photo with a JPEG or PNG of up to 5 MB',
+    access: 'activeMember',
+    upload: PHOTO_UPLOAD,
+    response: memberSchema,
+  }),
+  deletePhoto: defineRoute({
+    method: 'DELETE',
+    path: '/me/photo',
+    summary: 'Removes the profile photo',
+    access: 'activeMember',
+    response: memberSchema,
+  }),
+  downloadPhoto: defineRoute({
+    method: 'GET',
+    path: '/me/photo',
+    summary: 'The profile photo',
+    access: 'anyMember',
+    download: PHOTO_CONTENT_TYPE,
+  }),
+  getPhotoThumbnail: defineRoute({
+    method: 'GET',
+    path: '/me/photo/thumbnail',
+    summary: 'A small square copy of the profile photo, for offline use',
+    access: 'anyMember',
+    response: photoThumbnailSchema,
   }),
 };
 

@@ -1,4 +1,5 @@
 import type {
+  FreezeRequest,
   Membership,
   MembershipStatus,
 } from '@chalkspot/core/membership/contract';
@@ -8,6 +9,16 @@ import {sql} from 'kysely';
 import type {Queryable} from '../database/connection';
 import {createNotFoundError} from '../http/errors';
 
+export const FREEZE_COLUMNS = [
+  'id',
+  'memberId',
+  'membershipId',
+  'startDate',
+  'endDate',
+  'days',
+  'status',
+] as const;
+
 /** Defaults to the day after the term. Null once the membership or its auto-renew is cancelled. */
 const renewalDateColumn = sql<string | null>`
   CASE
@@ -16,13 +27,28 @@ const renewalDateColumn = sql<string | null>`
   END + freeze_days_used
 `.as('renewalDate');
 
-/** Lists the member's terms, latest first, with their status on `today`. */
-export const listMemberships = (
+const listOpenFreezes = (
   db: Queryable,
   memberId: string,
   today: CalendarDate,
-): Promise<Membership[]> =>
+): Promise<FreezeRequest[]> =>
   db
+    .selectFrom('freezeRequests')
+    .select(FREEZE_COLUMNS)
+    .where('memberId', '=', memberId)
+    .where(
+      sql<boolean>`(status = 'pending' OR (status = 'approved' AND end_date >= ${today}))`,
+    )
+    .orderBy('startDate')
+    .execute();
+
+/** Lists the member's terms, latest first, with their status on `today`. */
+export const listMemberships = async (
+  db: Queryable,
+  memberId: string,
+  today: CalendarDate,
+): Promise<Membership[]> => {
+  const terms = await db
     .selectFrom('memberships')
     .select([
       'id',
@@ -41,6 +67,24 @@ export const listMemberships = (
     .orderBy('startDate', 'desc')
     .orderBy('endDate', 'desc')
     .execute();
+  const freezes = await listOpenFreezes(db, memberId, today);
+  return terms.map(term => ({...term, freezes}));
+};
+
+/** Throws a 404 unless the term belongs to the member. */
+export const getMembership = async (
+  db: Queryable,
+  memberId: string,
+  membershipId: string,
+  today: CalendarDate,
+): Promise<Membership> => {
+  const terms = await listMemberships(db, memberId, today);
+  const term = terms.find(({id}) => id === membershipId);
+  if (!term) {
+    throw createNotFoundError('membership');
+  }
+  return term;
+};
 
 /** Returns the term valid on `today`, or else the latest started one, or else the next one. */
 export const getCurrentMembership = async (

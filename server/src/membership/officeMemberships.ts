@@ -8,7 +8,7 @@ import type {Queryable} from '../database/connection';
 import {assertBranchesInGym} from '../gyms/gyms';
 import {createNotFoundError} from '../http/errors';
 import {requestDeviceSync} from '../notifications/notifications';
-import {listMemberships, lockMemberships} from './memberships';
+import {getMembership, lockMemberships} from './memberships';
 
 /** Applies the consequences of a change to one term, and returns that term. */
 const completeMembershipChange = async (
@@ -17,11 +17,12 @@ const completeMembershipChange = async (
   memberId: string,
   membershipId: string,
 ): Promise<Membership> => {
-  const terms = await listMemberships(transaction, memberId, caller.today);
-  const changedTerm = terms.find(term => term.id === membershipId);
-  if (!changedTerm) {
-    throw createNotFoundError('membership');
-  }
+  const changedTerm = await getMembership(
+    transaction,
+    memberId,
+    membershipId,
+    caller.today,
+  );
   await releaseUncoveredBookings(transaction, caller, memberId);
   await requestDeviceSync(transaction, memberId);
   return changedTerm;

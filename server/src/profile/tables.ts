@@ -17,4 +17,5 @@ export interface ProfileTables {
     stepGoal: Generated<number>;
     leaderboardOptIn: Generated<boolean>;
   };
+  memberPhotos: {memberId: string; content: Buffer; thumbnail: Buffer};
 }

@@ -1,14 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {
-  membershipOfficeRoutes,
-  membershipRoutes,
-} from '@chalkspot/core/membership/contract';
+import {membershipOfficeRoutes} from '@chalkspot/core/membership/contract';
 import {notificationRoutes} from '@chalkspot/core/notifications/contract';
 import {expect} from 'vitest';
+import {getMembership} from '../../../dev/harness/membership';
 import {test} from '../support/fixtures';
-
-const getMembership = member =>
-  member.callRoute(membershipRoutes.getMembership, {});
 
 const putNextTerm = (gym, member, startDate) =>
   gym.office.callRoute(membershipOfficeRoutes.putMembership, {
