@@ -1,3 +1,14 @@
+CREATE TABLE announcements (
+  id uuid PRIMARY KEY,
+  gym_id uuid NOT NULL REFERENCES gyms,
+  title text NOT NULL,
+  body text NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  -- Members are handled in id order. Those up to this id have the current text.
+  last_member_id uuid,
+  delivered_at timestamptz(3)
+);
+
 CREATE TABLE notifications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence_number bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
@@ -6,10 +17,13 @@ CREATE TABLE notifications (
   title text NOT NULL,
   body text NOT NULL,
   link text,
+  announcement_id uuid REFERENCES announcements,
   read_at timestamptz(3),
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON notifications (member_id, sequence_number);
+CREATE INDEX ON notifications (member_id) WHERE read_at IS NULL;
+CREATE UNIQUE INDEX ON notifications (member_id, announcement_id) WHERE announcement_id IS NOT NULL;
 
 CREATE TABLE notification_prefs (
   member_id uuid PRIMARY KEY REFERENCES members,
@@ -62,14 +76,14 @@ FOR EACH ROW EXECUTE FUNCTION notify_push_listeners();
 -- 'urgent' always alerts and is also sent by e-mail.
 CREATE FUNCTION create_notifications(
   p_member_ids uuid[], p_type text, p_title text, p_body text, p_link text,
-  p_urgency text, p_now timestamptz
+  p_urgency text, p_now timestamptz, p_announcement_id uuid DEFAULT NULL
 ) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   notification_ids uuid[];
 BEGIN
   WITH created AS (
-    INSERT INTO notifications (member_id, type, title, body, link, created_at)
-    SELECT unnest(p_member_ids), p_type, p_title, p_body, p_link, p_now
+    INSERT INTO notifications (member_id, type, title, body, link, announcement_id, created_at)
+    SELECT unnest(p_member_ids), p_type, p_title, p_body, p_link, p_announcement_id, p_now
     RETURNING id, member_id
   ), pushed AS (
     INSERT INTO push_messages (auth_session_id, notification_id, alert)

@@ -3,6 +3,7 @@ import {defineRoute} from '../contract/route';
 import {
   createPageSchema,
   createRequiredTextSchema,
+  idParamsSchema,
   idSchema,
   instantSchema,
   pageQuerySchema,
@@ -10,6 +11,7 @@ import {
 
 export const MAX_POLL_WAIT_SECONDS = 25;
 export const MAX_MESSAGES_PER_POLL = 100;
+export const REMINDER_LEAD_MINUTES = [30, 60, 120] as const;
 
 const notificationSchema = z.object({
   id: idSchema,
@@ -26,7 +28,7 @@ const editablePrefsSchema = z.object({
   reminders: z.boolean(),
   payments: z.boolean(),
   announcements: z.boolean(),
-  reminderLeadMin: z.literal([30, 60, 120]),
+  reminderLeadMin: z.literal(REMINDER_LEAD_MINUTES),
 });
 
 const notificationPrefsSchema = editablePrefsSchema.extend({
@@ -48,6 +50,21 @@ const deviceTokenSchema = z.object({
   platform: createRequiredTextSchema(20),
 });
 
+const announcementContentSchema = z.object({
+  title: createRequiredTextSchema(200),
+  body: createRequiredTextSchema(4000),
+});
+
+const announcementSchema = announcementContentSchema.extend({
+  id: idSchema,
+  createdAt: instantSchema,
+  deliveredAt: instantSchema
+    .nullable()
+    .describe('Null until every member has the Inbox item.'),
+});
+
+export type AnnouncementContent = z.infer<typeof announcementContentSchema>;
+export type Announcement = z.infer<typeof announcementSchema>;
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 export type EditableNotificationPrefs = z.infer<typeof editablePrefsSchema>;
@@ -62,6 +79,31 @@ export const notificationRoutes = {
     access: 'activeMember',
     query: pageQuerySchema,
     response: createPageSchema(notificationSchema),
+  }),
+  getUnreadCount: defineRoute({
+    method: 'GET',
+    path: '/notifications/unread-count',
+    summary: 'The number of unread Inbox items',
+    access: 'activeMember',
+    response: z.object({unreadCount: z.int()}),
+  }),
+  markRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/:id/read',
+    summary: 'Marks one Inbox item as read',
+    access: 'activeMember',
+    params: idParamsSchema,
+  }),
+  markAllRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/read-all',
+    summary: 'Marks every Inbox item as read',
+    access: 'activeMember',
+    query: z.object({
+      newestId: idSchema
+        .optional()
+        .describe('Items that arrived after this one stay unread.'),
+    }),
   }),
   getPrefs: defineRoute({
     method: 'GET',
@@ -95,5 +137,18 @@ export const notificationRoutes = {
       waitSeconds: z.int().min(0).max(MAX_POLL_WAIT_SECONDS),
     }),
     response: z.object({messages: z.array(pushMessageSchema)}),
+  }),
+};
+
+export const notificationOfficeRoutes = {
+  putAnnouncement: defineRoute({
+    method: 'PUT',
+    path: '/office/announcements/:id',
+    summary:
+      'Sends an announcement once; a changed text corrects the Inbox items',
+    access: 'office',
+    params: idParamsSchema,
+    body: announcementContentSchema,
+    response: announcementSchema,
   }),
 };

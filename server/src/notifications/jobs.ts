@@ -1,5 +1,6 @@
 import {getAccount} from '../auth/accounts';
 import type {Job} from '../jobs/job';
+import {deliverAnnouncementJob} from './announcementDelivery';
 
 /** Enqueued by the SQL function create_notifications for each urgent notification. */
 const sendNotificationMailJob: Job<{notificationId: string}> = {
@@ -24,4 +25,7 @@ const sendNotificationMailJob: Job<{notificationId: string}> = {
   },
 };
 
-export const notificationJobs = [sendNotificationMailJob];
+export const notificationJobs = [
+  sendNotificationMailJob,
+  deliverAnnouncementJob,
+];

@@ -8,16 +8,17 @@ export interface NewNotification extends Pick<
 > {
   /** `silent` never alerts, `normal` follows the member's preferences, `urgent` always alerts and is mailed. */
   urgency: 'silent' | 'normal' | 'urgent';
+  announcementId?: string;
 }
 
 /** Writes an Inbox item for each of `memberIds` and pushes it when the transaction commits. */
 export const notifyMembers = async (
   db: Queryable,
   memberIds: string[],
-  {type, title, body, link, urgency}: NewNotification,
+  {type, title, body, link, urgency, announcementId}: NewNotification,
   now: Date,
 ): Promise<void> => {
-  await sql`SELECT create_notifications(${memberIds}, ${type}, ${title}, ${body}, ${link}, ${urgency}, ${now})`.execute(
+  await sql`SELECT create_notifications(${memberIds}, ${type}, ${title}, ${body}, ${link}, ${urgency}, ${now}, ${announcementId ?? null})`.execute(
     db,
   );
 };

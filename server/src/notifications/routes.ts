@@ -1,7 +1,16 @@
-import {notificationRoutes} from '@chalkspot/core/notifications/contract';
+import {
+  notificationOfficeRoutes,
+  notificationRoutes,
+} from '@chalkspot/core/notifications/contract';
 import type {ServerContext} from '../context';
 import type {Router} from '../http/router';
-import {listNotifications} from './inbox';
+import {saveAnnouncement} from './announcements';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './inbox';
 import {getNotificationPrefs, updateNotificationPrefs} from './prefs';
 import {pollPushMessages, registerDevice} from './push';
 import type {PushListener} from './pushListener';
@@ -13,6 +22,19 @@ export const registerNotificationRoutes = (
 ): void => {
   router.addRoute(notificationRoutes.listNotifications, ({caller, query}) =>
     listNotifications(db, caller.memberId, query.cursor),
+  );
+  router.addRoute(notificationRoutes.getUnreadCount, ({caller}) =>
+    countUnreadNotifications(db, caller.memberId),
+  );
+  router.addRoute(notificationRoutes.markRead, ({caller, params}) =>
+    markNotificationRead(db, caller, params.id),
+  );
+  router.addRoute(notificationRoutes.markAllRead, ({caller, query}) =>
+    markAllNotificationsRead(db, caller, query.newestId),
+  );
+  router.addRoute(
+    notificationOfficeRoutes.putAnnouncement,
+    ({caller, params, body}) => saveAnnouncement(db, caller, params.id, body),
   );
   router.addRoute(notificationRoutes.getPrefs, ({caller}) =>
     getNotificationPrefs(db, caller.memberId),

@@ -7,6 +7,15 @@ import type {Generated, GeneratedAlways} from 'kysely';
 import type {InstantColumn} from '../database/columns';
 
 export interface NotificationTables {
+  announcements: {
+    id: string;
+    gymId: string;
+    title: string;
+    body: string;
+    createdAt: InstantColumn;
+    lastMemberId: string | null;
+    deliveredAt: InstantColumn | null;
+  };
   notifications: {
     id: Generated<string>;
     sequenceNumber: GeneratedAlways<number>;
@@ -15,6 +24,7 @@ export interface NotificationTables {
     title: string;
     body: string;
     link: string | null;
+    announcementId: string | null;
     readAt: InstantColumn | null;
     createdAt: InstantColumn;
   };

@@ -1,47 +1,9 @@
 import {authRoutes} from '@chalkspot/core/auth/contract';
 import {notificationRoutes} from '@chalkspot/core/notifications/contract';
 import {expect} from 'vitest';
-import {
-  notifyMembers,
-  requestDeviceSync,
-} from '../../src/notifications/notifications';
+import {requestDeviceSync} from '../../src/notifications/notifications';
 import {test} from '../support/fixtures';
-
-const registerDevice = client =>
-  client.callRoute(notificationRoutes.registerDevice, {
-    body: {token: 'token', platform: 'ios'},
-  });
-
-const pollMessages = async (
-  client,
-  {acknowledged = [], waitSeconds = 0} = {},
-) => {
-  const body = {
-    acknowledgedIds: acknowledged.map(message => message.id),
-    waitSeconds,
-  };
-  return (await client.callRoute(notificationRoutes.pollPush, {body})).messages;
-};
-
-const notifyMember = (
-  server,
-  member,
-  changes = {},
-  db = server.context.database.db,
-) =>
-  notifyMembers(
-    db,
-    [member.id],
-    {
-      type: 'payment',
-      title: 'Paid',
-      body: 'Thanks',
-      link: null,
-      urgency: 'normal',
-      ...changes,
-    },
-    server.clock.getNow(),
-  );
+import {notifyMember, pollMessages, registerDevice} from './support';
 
 const listTitles = messages =>
   messages.map(message => message.notification.title);
