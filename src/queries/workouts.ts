@@ -24,11 +24,9 @@ import type {
   TrendWorkout,
   WorkoutContent,
 } from '@chalkspot/core/workouts/workoutSchemas';
-import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {hasStatusCode} from '../api/errors';
-import {createPagedRouteQuery} from '../api/pagedRouteQuery';
 import {useSession} from '../contexts/SessionContext';
 import type {QueueItem} from '../stores/uploadQueue';
 import {getWorkoutUploadKey, type Upload} from '../stores/uploads';
@@ -40,6 +38,7 @@ import {
 import {
   type PagedRouteQueryResult,
   type RouteQueryResult,
+  usePagedRouteQuery,
   useRouteQuery,
 } from './routeHooks';
 
@@ -125,19 +124,13 @@ export const useHistory = (): {
   query: PagedRouteQueryResult<Routes['listWorkouts']>['query'];
   workouts: WorkoutOverview[];
 } => {
-  const query = useInfiniteQuery(
-    createPagedRouteQuery(useSession().api, workoutRoutes.listWorkouts, {
-      query: {},
-    }),
-  );
+  const {query, items} = usePagedRouteQuery(workoutRoutes.listWorkouts, {
+    query: {},
+  });
   const changes = useWorkoutChanges(query.data?.pages[0]?.revision);
   const workouts = useMemo(
-    () =>
-      overlayHistory(
-        query.data?.pages.flatMap(page => page.items) ?? [],
-        changes,
-      ),
-    [query.data, changes],
+    () => overlayHistory(items, changes),
+    [items, changes],
   );
   return {query, workouts};
 };
@@ -179,27 +172,21 @@ export const useExerciseResults = (
   query: PagedRouteQueryResult<Routes['listExerciseResults']>['query'];
   results: (ExerciseResult & {isRecord: boolean})[];
 } => {
-  const query = useInfiniteQuery(
-    createPagedRouteQuery(useSession().api, workoutRoutes.listExerciseResults, {
-      params: {id: exerciseId},
-      query: {},
-    }),
-  );
+  const {query, items} = usePagedRouteQuery(workoutRoutes.listExerciseResults, {
+    params: {id: exerciseId},
+    query: {},
+  });
   const changes = useWorkoutChanges(query.data?.pages[0]?.revision);
   const earlierBestLifts = query.data?.pages.at(-1)?.earlierBestLifts;
   const results = useMemo(() => {
-    const localResults = overlayResults(
-      exerciseId,
-      query.data?.pages.flatMap(page => page.items) ?? [],
-      changes,
-    );
+    const localResults = overlayResults(exerciseId, items, changes);
     const recordIds =
       earlierBestLifts && findRecordWorkoutIds(earlierBestLifts, localResults);
     return localResults.map(result => ({
       ...result,
       isRecord: recordIds?.has(result.workoutId) ?? false,
     }));
-  }, [exerciseId, query.data, changes, earlierBestLifts]);
+  }, [exerciseId, items, changes, earlierBestLifts]);
   return {query, results};
 };
 
