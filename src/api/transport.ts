@@ -9,14 +9,12 @@ import {SERVER_TIME_HEADER} from '@chalkspot/core/contract/system';
 import axios from 'axios';
 import type {Services} from '../services';
 import type {LocalFile} from '../services/files';
-import type {NetworkStore} from '../stores/networkStore';
+import {type NetworkStore, recordServerTime} from '../stores/networkStore';
 import {ApiError, ConnectionError} from './errors';
 import {createReachabilityProbe} from './reachability';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const FILE_TRANSFER_TIMEOUT_MS = 60_000;
-/** A smaller change of the measured clock offset is network latency. */
-const CLOCK_OFFSET_TOLERANCE_MS = 2000;
 
 export type DownloadRoute = Route & {download: string};
 
@@ -64,22 +62,13 @@ export const createTransport = (
     throw new ConnectionError(`No response to ${route.method} ${route.path}`);
   };
 
-  const recordServerTime = (serverTimeMs: number): void => {
-    const clockOffsetMs = serverTimeMs - Date.now();
-    if (
-      Math.abs(clockOffsetMs - network.getState().clockOffsetMs) >
-      CLOCK_OFFSET_TOLERANCE_MS
-    ) {
-      network.setState({clockOffsetMs});
-    }
-  };
-
   const sendRequest = async <R extends Route>(
     route: R,
     routeInput: RouteInput<R>,
     {accessToken, signal, timeoutMs}: RequestOptions = {},
   ): Promise<RouteResponse<R>> => {
     const input = routeInput as AnyRouteInput;
+    const sentAtMs = Date.now();
     const response = await http
       .request<RouteResponse<R>>({
         method: route.method,
@@ -103,7 +92,7 @@ export const createTransport = (
       // A proxy or a captive portal answered, not the server.
       throwConnectionError(route);
     }
-    recordServerTime(serverTimeMs);
+    recordServerTime(network, serverTimeMs, sentAtMs);
     if (response.status >= 400) {
       throw new ApiError(response.status, response.data);
     }
