@@ -1,9 +1,10 @@
 import notifee, {
   AlarmType,
   AndroidNotificationSetting,
+  AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {createNotifier} from '../../src/device/notifier';
 
 jest.mock('@notifee/react-native', () =>
@@ -103,4 +104,45 @@ test('ignores a dismissed notification', async () => {
   });
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['AUTHORIZED', 'ENABLED', false, null],
+  ['NOT_DETERMINED', 'ENABLED', false, null],
+  ['DENIED', 'DISABLED', false, 'blocked'],
+  ['AUTHORIZED', 'ENABLED', true, 'blocked'],
+  ['AUTHORIZED', 'DISABLED', false, 'inexactAlarms'],
+])(
+  'with status %s, alarms %s and channel blocked %s, the restriction is %s',
+  async (status, alarm, isChannelBlocked, expectedRestriction) => {
+    notifee.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: AuthorizationStatus[status],
+      android: {alarm: AndroidNotificationSetting[alarm]},
+    });
+    notifee.isChannelBlocked.mockResolvedValue(isChannelBlocked);
+
+    expect(await createNotifier().getRestriction()).toBe(expectedRestriction);
+  },
+);
+
+test.each([
+  ['blocked', 'openNotificationSettings'],
+  ['inexactAlarms', 'openAlarmPermissionSettings'],
+])(
+  'on Android, the restriction %s calls %s',
+  async (restriction, methodName) => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    notifee[methodName] = jest.fn();
+
+    await createNotifier().openSettings(restriction);
+
+    expect(notifee[methodName]).toHaveBeenCalled();
+    platform.restore();
+  },
+);
+
+test('on iOS, opens the app’s page in Settings', async () => {
+  await createNotifier().openSettings('blocked');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
 });

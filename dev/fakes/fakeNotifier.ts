@@ -20,6 +20,8 @@ export const createFakeNotifier = (): FakeNotifier => {
     emitTap: link => tapListeners.forEach(listener => listener(link)),
     platform: 'test',
     requestPermission: async () => {},
+    getRestriction: async () => null,
+    openSettings: async () => {},
     showNotification: async notification => {
       shown.push(notification);
     },

@@ -1,22 +1,36 @@
-import {captureException, init, setUser} from '@sentry/react-native';
+import {
+  captureException,
+  type ErrorEvent,
+  init,
+  setUser,
+} from '@sentry/react-native';
 import type {CrashReporter} from '../services/crashReporter';
 
-/** Without a `dsn`, Sentry is never initialised and its functions do nothing. */
+/** Breadcrumbs, requests and extras can hold URLs, tokens and health data. */
+const removePersonalData = (event: ErrorEvent): ErrorEvent => ({
+  ...event,
+  user: event.user && {id: event.user.id},
+  breadcrumbs: undefined,
+  request: undefined,
+  extra: undefined,
+});
+
 export const createCrashReporter = (dsn: string | undefined): CrashReporter => {
-  if (dsn) {
-    init({
-      dsn,
-      sendDefaultPii: false,
-      // Breadcrumbs, requests and extras can hold URLs and on-screen health data.
-      maxBreadcrumbs: 0,
-      beforeSend: event => ({
-        ...event,
-        breadcrumbs: undefined,
-        request: undefined,
-        extra: undefined,
-      }),
-    });
+  if (!dsn) {
+    return {setMemberId: () => {}, reportError: () => {}};
   }
+  init({
+    dsn,
+    beforeSend: removePersonalData,
+    // A native crash skips `beforeSend`, so the native SDKs must not collect these.
+    sendDefaultPii: false,
+    maxBreadcrumbs: 0,
+    enableAutoBreadcrumbTracking: false,
+    enableNetworkBreadcrumbs: false,
+    enableMemoryIntrospection: false,
+    // A session would report each use of the app under the member's id.
+    enableAutoSessionTracking: false,
+  });
   return {
     setMemberId: memberId => setUser(memberId === null ? null : {id: memberId}),
     reportError: error => {

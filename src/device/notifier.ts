@@ -3,12 +3,17 @@ import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
   AndroidStyle,
+  AuthorizationStatus,
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {en} from '../i18n/en';
-import type {LocalNotification, Notifier} from '../services/push';
+import type {
+  LocalNotification,
+  NotificationRestriction,
+  Notifier,
+} from '../services/push';
 import {colors} from '../theme';
 import {createTapSubscriber} from './notificationTaps';
 
@@ -56,11 +61,37 @@ const getAlarmType = async (): Promise<AlarmType> => {
     : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
 };
 
+const getRestriction = async (): Promise<NotificationRestriction | null> => {
+  const {authorizationStatus, android} =
+    await notifee.getNotificationSettings();
+  if (
+    authorizationStatus === AuthorizationStatus.DENIED ||
+    (await notifee.isChannelBlocked(CHANNEL_ID))
+  ) {
+    return 'blocked';
+  }
+  return android.alarm === AndroidNotificationSetting.DISABLED
+    ? 'inexactAlarms'
+    : null;
+};
+
+const openSettings = (restriction: NotificationRestriction): Promise<void> => {
+  // On iOS, notifee's settings functions do nothing.
+  if (Platform.OS === 'ios') {
+    return Linking.openSettings();
+  }
+  return restriction === 'blocked'
+    ? notifee.openNotificationSettings()
+    : notifee.openAlarmPermissionSettings();
+};
+
 export const createNotifier = (): Notifier => ({
   platform: Platform.OS,
   requestPermission: async () => {
     await notifee.requestPermission();
   },
+  getRestriction,
+  openSettings,
   showNotification: async notification => {
     await notifee.displayNotification(await buildNotification(notification));
   },

@@ -1,1 +1,6 @@
-export const activityScreens = <></>;
+import Activity from '../screens/activity/Activity';
+import {Stack} from './stack';
+
+export const activityScreens = (
+  <Stack.Screen name="Activity" component={Activity} />
+);

@@ -1,1 +1,13 @@
-export const notificationScreens = <></>;
+import Inbox from '../screens/notifications/Inbox';
+import NotificationSettings from '../screens/notifications/NotificationSettings';
+import {Stack} from './stack';
+
+export const notificationScreens = (
+  <>
+    <Stack.Screen name="Inbox" component={Inbox} />
+    <Stack.Screen
+      name="NotificationSettings"
+      component={NotificationSettings}
+    />
+  </>
+);

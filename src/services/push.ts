@@ -15,6 +15,9 @@ export interface ScheduledNotification extends LocalNotification {
   triggerAtMs: number;
 }
 
+/** A system setting that hides notifications, or on Android lets scheduled ones run late. */
+export type NotificationRestriction = 'blocked' | 'inexactAlarms';
+
 interface NotificationScheduler {
   schedule(notification: ScheduledNotification): Promise<void>;
   cancelScheduled(id: string): Promise<void>;
@@ -25,6 +28,9 @@ interface NotificationScheduler {
 export interface Notifier extends NotificationScheduler {
   platform: string;
   requestPermission(): Promise<void>;
+  getRestriction(): Promise<NotificationRestriction | null>;
+  /** Opens the system screen on which `restriction` is removed. */
+  openSettings(restriction: NotificationRestriction): Promise<void>;
   showNotification(notification: LocalNotification): Promise<void>;
   /** Removes every scheduled and displayed notification. */
   cancelAll(): Promise<void>;

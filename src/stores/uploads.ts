@@ -7,6 +7,7 @@ export const uploadSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('exercise'), exercise: exerciseSchema}),
   z.object({kind: z.literal('workout'), workout: workoutContentSchema}),
   z.object({kind: z.literal('workoutDeletion'), workoutId: z.string()}),
+  z.object({kind: z.literal('stepGoal'), stepGoal: z.int()}),
 ]);
 
 export type Upload = z.infer<typeof uploadSchema>;
@@ -23,5 +24,7 @@ export const getUploadKey = (upload: Upload): string => {
       return getWorkoutUploadKey(upload.workout.id);
     case 'workoutDeletion':
       return getWorkoutUploadKey(upload.workoutId);
+    case 'stepGoal':
+      return 'stepGoal';
   }
 };

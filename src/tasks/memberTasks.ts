@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../services/unsubscribe';
+import {startHealthSync} from './activity/healthSync';
 import {startBillingTasks} from './billing/billingTasks';
 import {startClassTasks} from './classes/classTasks';
 import type {MemberSession} from './memberSession';
@@ -12,4 +13,5 @@ export const startMemberTasks = (session: MemberSession): Unsubscribe =>
     startClassTasks(session),
     startWorkoutTasks(session),
     startBillingTasks(session),
+    startHealthSync(session),
   ]);

@@ -4,6 +4,7 @@ import type {PanelState} from '../../panel/types';
 import LoginSection from './LoginSection';
 import MailSection from './MailSection';
 import OfficeSection from './OfficeSection';
+import PermissionSection from './PermissionSection';
 import PhoneSection from './PhoneSection';
 
 const POLL_INTERVAL_MS = 2000;
@@ -36,6 +37,7 @@ const Panel = ({runtime}: {runtime: Runtime}): React.JSX.Element => {
       <div className={isOpen ? 'panel open' : 'panel'}>
         {state && <LoginSection state={state} runtime={runtime} />}
         <PhoneSection />
+        <PermissionSection />
         {state && <OfficeSection actionLabels={state.actionLabels} />}
         {state && <MailSection mails={state.mails} />}
       </div>

@@ -5,6 +5,8 @@ import type {
   Notifier,
   ScheduledNotification,
 } from '../../../src/services/push';
+import {controls} from '../controls';
+import {showSystemSheet} from '../system/systemSheetStore';
 
 const BANNER_DURATION_MS = 8000;
 const TRIGGER_CHECK_INTERVAL_MS = 250;
@@ -34,6 +36,9 @@ const removeScheduled = (id: string): void => {
 };
 
 const showBanner = (notification: LocalNotification): void => {
+  if (controls.getState().notificationPermission === 'blocked') {
+    return;
+  }
   removeBanner(notification.id);
   bannerStore.setState(({banners}) => ({banners: [...banners, notification]}));
   setTimeout(() => removeBanner(notification.id), BANNER_DURATION_MS);
@@ -61,6 +66,22 @@ export const createNotifier = (): Notifier => {
   return {
     platform: 'browser',
     requestPermission: async () => {},
+    getRestriction: async () => {
+      const {notificationPermission} = controls.getState();
+      return notificationPermission === 'granted'
+        ? null
+        : notificationPermission;
+    },
+    openSettings: async () => {
+      const choice = await showSystemSheet({
+        title: 'System settings',
+        message: 'Allow Chalkspot to show notifications and set alarms?',
+        choices: ['Allow', 'Cancel'],
+      });
+      if (choice === 'Allow') {
+        controls.setState({notificationPermission: 'granted'});
+      }
+    },
     showNotification: async notification => showBanner(notification),
     schedule: async notification => {
       if (notification.triggerAtMs > Date.now()) {

@@ -9,6 +9,9 @@ import HomeClassCards from '../classes/HomeClassCards';
 import MembershipCard from '../membership/MembershipCard';
 import NextWorkoutCard from '../workouts/NextWorkoutCard';
 import Greeting from './Greeting';
+import HomeStatTiles from './HomeStatTiles';
+import HomeStepRing from './HomeStepRing';
+import InboxButton from './InboxButton';
 
 const Home = (): React.JSX.Element => {
   const homeQuery = useHomeQuery();
@@ -17,13 +20,16 @@ const Home = (): React.JSX.Element => {
     <Screen>
       <View style={styles.header}>
         <Greeting />
+        <InboxButton />
       </View>
       <LastUpdated query={homeQuery} />
       <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
         <MembershipCard />
         <FailedPaymentNotice />
+        <HomeStepRing />
         <HomeClassCards />
         <NextWorkoutCard />
+        <HomeStatTiles />
       </ScrollContent>
     </Screen>
   );

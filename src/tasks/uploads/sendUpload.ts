@@ -1,4 +1,5 @@
 import type {Upload} from '../../stores/uploads';
+import {sendActivitySettings} from '../activity/activitySettings';
 import type {MemberSession} from '../memberSession';
 import {
   sendExercise,
@@ -18,5 +19,7 @@ export const sendUpload = (
       return sendWorkout(session, upload.workout);
     case 'workoutDeletion':
       return sendWorkoutDeletion(session, upload.workoutId);
+    case 'stepGoal':
+      return sendActivitySettings(session, {stepGoal: upload.stepGoal});
   }
 };
