@@ -4,6 +4,7 @@ import {parseLink} from '@chalkspot/core/links';
 export type LinkTarget =
   | {screen: 'BookingDetail' | 'Invoice'; params: {id: string}}
   | {screen: 'Billing'; params: {view: 'wallet'}}
+  | {screen: 'Membership'; params?: undefined}
   | {screen: 'WorkoutLogger'; params?: undefined};
 
 /** Returns the screen that `link` opens, or undefined if it is not a valid Chalkspot link. */
@@ -15,6 +16,8 @@ export const resolveLink = (link: string | null): LinkTarget | undefined => {
       return id ? {screen: 'BookingDetail', params: {id}} : undefined;
     case 'invoices':
       return id ? {screen: 'Invoice', params: {id}} : undefined;
+    case 'membership':
+      return {screen: 'Membership'};
     case 'wallet':
       return {screen: 'Billing', params: {view: 'wallet'}};
     case 'workout':

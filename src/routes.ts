@@ -13,6 +13,10 @@ export type TabStackParams = {
   Workouts: undefined;
   Activity: undefined;
   More: undefined;
+  Membership: undefined;
+  Documents: undefined;
+  Profile: undefined;
+  Security: undefined;
   ClassDetail: {id: string};
   BookingDetail: {id: string};
   /** Reviews the gym when there are no params. */
@@ -39,6 +43,7 @@ export type RootStackParams = {
   WorkoutSummary: {report: WorkoutReport};
   ExercisePicker: {slot: DraftSlot; swappedEntryId?: string};
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  EntryCode: undefined;
   LapsedHome: undefined;
   PdfViewer: {title: string; file: LocalFile};
 };

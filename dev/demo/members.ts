@@ -100,6 +100,20 @@ const seedRunningFreeze = async (
     .execute();
 };
 
+/** Only on the first start, when the login has no password yet, so that later edits stay. */
+const seedProfile = async ({context}: Demo): Promise<void> => {
+  await context.database.db
+    .updateTable('members')
+    .set({
+      phone: '+353209120177',
+      birthDate: '1993-05-14',
+      fitnessGoal: 'Deadlift 120 kg and run a 10K by summer',
+    })
+    .where('id', '=', DEMO_LOGINS.longStanding.id)
+    .where('passwordHash', 'is', null)
+    .execute();
+};
+
 const seedPasswords = async ({context}: Demo): Promise<void> => {
   const loginIds = Object.values(DEMO_LOGINS).map(login => login.id);
   await context.database.db
@@ -130,5 +144,6 @@ export const seedMembers = async (demo: Demo): Promise<void> => {
     }),
   ]);
   await seedRunningFreeze(demo, DEMO_LOGINS.frozen);
+  await seedProfile(demo);
   await seedPasswords(demo);
 };

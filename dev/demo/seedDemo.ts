@@ -13,7 +13,9 @@ import {activityDemo} from './activity';
 import {billingDemo} from './billing';
 import {classesDemo} from './classes';
 import {type Demo, DEMO_GYM} from './demo';
+import {documentsDemo} from './documents';
 import {seedMembers} from './members';
+import {membershipOfficeActions} from './membership/officeActions';
 import {notificationsDemo} from './notifications';
 import {workoutsDemo} from './workouts';
 
@@ -21,11 +23,15 @@ const DEMO_AREAS = [
   classesDemo,
   workoutsDemo,
   billingDemo,
+  documentsDemo,
   activityDemo,
   notificationsDemo,
 ];
 
-export const OFFICE_ACTIONS = DEMO_AREAS.flatMap(area => area.actions);
+export const OFFICE_ACTIONS = [
+  ...membershipOfficeActions,
+  ...DEMO_AREAS.flatMap(area => area.actions),
+];
 
 /** Keys are stored hashed, so a later start replaces them. */
 const issueDemoGymKeys = async (db: Queryable): Promise<GymKeys> => {

@@ -31,6 +31,7 @@ export const createFakeServices = (): FakeServices => {
   const api = createFakeApi();
   addDefaultFixtures(api);
   const connectionStore = createStore<boolean>(() => true);
+  const brightnessStore = createStore<number>(() => 0.5);
   const sharedFiles: LocalFile[] = [];
   const reportedErrors: unknown[] = [];
   return {
@@ -64,6 +65,11 @@ export const createFakeServices = (): FakeServices => {
       removeAllFiles: async () => {},
     },
     PdfView: FakePdfView,
+    photos: {pickPhoto: async () => ({status: 'cancelled'})},
+    brightness: {
+      getLevel: async () => brightnessStore.getState(),
+      setLevel: async level => brightnessStore.setState(level),
+    },
     checkout: {openCheckout: async () => 'awaitingConfirmation'},
     crashReporter: {
       setMemberId: () => {},

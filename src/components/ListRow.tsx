@@ -10,6 +10,8 @@ const MIN_CONTENT_WIDTH = 140;
 
 interface Props {
   title: string;
+  /** Content beside the title, such as a pill. */
+  badge?: ReactNode;
   subtitle?: string;
   leading?: ReactNode;
   /** Content at the end of the pressable area, such as an amount, a pill or a chevron. */
@@ -25,6 +27,7 @@ interface Props {
 /** A card with a title. `children` go under the subtitle. */
 const ListRow = ({
   title,
+  badge,
   subtitle,
   leading,
   trailing,
@@ -39,11 +42,19 @@ const ListRow = ({
     styles.content,
     {flexBasis: MIN_CONTENT_WIDTH * fontScale},
   ];
+  const titleText = <Text variant="heading">{title}</Text>;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="heading">{title}</Text>
+        {badge ? (
+          <View style={styles.titleRow}>
+            {titleText}
+            {badge}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
         {children}
       </View>
@@ -84,6 +95,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
   },
   texts: {flex: 1, gap: 3},
 });

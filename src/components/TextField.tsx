@@ -1,5 +1,6 @@
 import {
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
   useController,
@@ -19,16 +20,20 @@ export type TextFieldProps<Values extends FieldValues, Output> = FormFieldProps<
   Values,
   Output
 > &
-  InputProps;
+  InputProps & {
+    /** Another field to validate again when this one changes. */
+    deps?: FieldPath<Values>;
+  };
 
 const TextField = <Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
+  deps,
   ...inputProps
 }: TextFieldProps<Values, Output>): React.JSX.Element => {
-  const {field, fieldState} = useController({control, name});
+  const {field, fieldState} = useController({control, name, rules: {deps}});
   return (
     <FieldFrame
       label={label}

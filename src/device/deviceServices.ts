@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {Services} from '../services';
+import {createBrightness} from './brightness';
 import {API_URL, SENTRY_DSN} from './buildSettings';
 import {createCheckout} from './checkout';
 import {createConnectivity} from './connectivity';
@@ -9,6 +10,7 @@ import {createFileService} from './files';
 import {createHealthService} from './health';
 import {createNotifier} from './notifier';
 import PdfView from './PdfView';
+import {createPhotoService} from './photos';
 import {createTokenVault} from './tokenVault';
 
 export const createDeviceServices = (): Services => ({
@@ -22,5 +24,7 @@ export const createDeviceServices = (): Services => ({
   files: createFileService(),
   health: createHealthService(),
   PdfView,
+  photos: createPhotoService(),
+  brightness: createBrightness(),
   checkout: createCheckout(),
 });

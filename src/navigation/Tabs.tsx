@@ -5,6 +5,7 @@ import {
 import type {TabParams, TabStackParams} from '../routes';
 import Home from '../screens/home/Home';
 import More from '../screens/more/More';
+import {membershipScreens, profileScreens} from './accountScreens';
 import {activityScreens} from './activityScreens';
 import {billingScreens} from './billingScreens';
 import {classScreens} from './classScreens';
@@ -24,6 +25,8 @@ const TabStack = ({
   <Stack.Navigator initialRouteName={firstScreen} screenOptions={STACK_OPTIONS}>
     <Stack.Screen name="Home" component={Home} />
     <Stack.Screen name="More" component={More} />
+    {membershipScreens}
+    {profileScreens}
     {classScreens}
     {workoutScreens}
     {billingScreens}

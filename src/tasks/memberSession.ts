@@ -1,6 +1,10 @@
 import type {Account} from '../stores/savedAccount';
 import {openUploadQueue, type UploadQueue} from '../stores/uploadQueue';
 import {
+  createMonotonicClock,
+  type MonotonicClock,
+} from './membership/monotonicClock';
+import {
   type Environment,
   openSessionBase,
   type SessionBase,
@@ -10,6 +14,7 @@ import {openWorkoutStores, type WorkoutStores} from './workouts/workoutStores';
 
 /** Everything that belongs to the signed-in member. Nothing in it is reused for the next one. */
 export interface MemberSession extends SessionBase {
+  monotonicClock: MonotonicClock;
   uploadQueue: UploadQueue;
   workouts: WorkoutStores;
 }
@@ -23,6 +28,7 @@ export const openMemberSession = async (
   const uploadQueue = await openUploadQueue(base.records);
   return {
     ...base,
+    monotonicClock: createMonotonicClock(),
     uploadQueue,
     workouts: await openWorkoutStores(base, uploadQueue),
   };

@@ -98,7 +98,7 @@ export const findFreezeRequestIssue = (
     : findTermIssue(period, membership);
 
 /** Parses the form's text, without the rules that need a membership. */
-export const freezeFieldsSchema = z.object({
+const freezeFieldsSchema = z.object({
   startDate: z
     .string()
     .refine(

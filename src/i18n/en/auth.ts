@@ -17,4 +17,19 @@ export const auth = {
   signOutMessage:
     'Reminders on this phone will stop. Any workout that hasn’t synced stays here until you sign in again.',
   staySignedIn: 'Stay signed in',
+  security: {
+    title: 'Security',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    newPasswordHint:
+      'At least {{minLength}} characters. Changing it signs out your other devices.',
+    changePassword: 'Change password',
+    passwordChanged: 'Password changed. Your other devices are signed out.',
+    devices: 'Devices',
+    devicesHint: 'Lost a phone, or signed in on someone else’s?',
+    signOutAll: 'Sign out of all devices',
+    signOutAllTitle: 'Sign out of all devices?',
+    signOutAllMessage:
+      'This phone will be signed out too. Any workout that hasn’t synced stays here until you sign in again.',
+  },
 } as const;

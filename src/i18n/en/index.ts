@@ -8,6 +8,7 @@ import {home} from './home';
 import {membership} from './membership';
 import {more} from './more';
 import {notifications} from './notifications';
+import {profile} from './profile';
 import {reviews} from './reviews';
 import {workouts} from './workouts';
 
@@ -22,6 +23,7 @@ export const en = {
   membership,
   more,
   notifications,
+  profile,
   reviews,
   workouts,
 } as const;

@@ -1,30 +1,42 @@
+import {getMilestone} from '@chalkspot/core/membership/milestones';
+import {isLapsedStatus} from '@chalkspot/core/membership/status';
 import {formatCalendarDate} from '@chalkspot/core/time';
 import {useTranslation} from 'react-i18next';
 import ListRow from '../../components/ListRow';
+import {useAppNavigation} from '../../components/useAppNavigation';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
 import {useMembership} from '../../queries/membership';
+import {useGymClock} from '../classes/useGymClock';
+import EntryCodeButton from './EntryCodeButton';
 import MembershipStatusPill from './MembershipStatusPill';
 
 const MembershipCard = (): React.JSX.Element | null => {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const membership = useMembership();
+  const {today} = useGymClock();
   if (!membership) {
     return null;
   }
-  const {planName, status, autoRenew, renewalDate, endDate} = membership;
-  const subtitle =
-    autoRenew && renewalDate
-      ? t('membership.renewsOn', {
-          date: formatCalendarDate(renewalDate, DATE_PATTERNS.fullDate),
-        })
-      : t('membership.endsOn', {
-          date: formatCalendarDate(endDate, DATE_PATTERNS.fullDate),
-        });
+  const {planName, status} = membership;
+  const {kind, date} = getMilestone(membership, today);
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const datePattern = isThisYear
+    ? DATE_PATTERNS.dayMonth
+    : DATE_PATTERNS.fullDate;
   return (
     <ListRow
       title={planName}
-      subtitle={subtitle}
-      trailing={<MembershipStatusPill status={status} />}
+      badge={<MembershipStatusPill membership={membership} today={today} />}
+      subtitle={t(`membership.milestone.${kind}`, {
+        date: formatCalendarDate(date, datePattern),
+      })}
+      action={
+        !isLapsedStatus(status) && (
+          <EntryCodeButton canEnter={status !== 'frozen'} />
+        )
+      }
+      onPress={() => navigation.navigate('Membership')}
     />
   );
 };

@@ -1,0 +1,26 @@
+import type {EntryBlocker} from '@chalkspot/core/membership/milestones';
+import {useTranslation} from 'react-i18next';
+import Text from '../../components/Text';
+import EntryQr from './EntryQr';
+import {formatFullDate} from './formatFullDate';
+
+interface Props {
+  blocker: EntryBlocker;
+  maxSide?: number;
+}
+
+const BlockedEntryCode = ({blocker, maxSide}: Props): React.JSX.Element => {
+  const {t} = useTranslation();
+  return (
+    <>
+      <EntryQr maxSide={maxSide} />
+      <Text variant="heading" isCentered>
+        {t(`membership.entry.blocked.${blocker.kind}`, {
+          date: formatFullDate(blocker.date),
+        })}
+      </Text>
+    </>
+  );
+};
+
+export default BlockedEntryCode;
