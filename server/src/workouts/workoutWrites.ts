@@ -6,9 +6,11 @@ import type {
   WorkoutContent,
   WorkoutInput,
 } from '@chalkspot/core/workouts/workoutSchemas';
+import type {Insertable} from 'kysely';
 import type {MemberCaller} from '../auth/callers';
 import type {Queryable} from '../database/connection';
 import {runWithRecordLock} from '../database/locks';
+import type {Tables} from '../database/tables';
 import {createNotFoundError, HttpError} from '../http/errors';
 import {requestDeviceSync} from '../notifications/notifications';
 import {assertExercisesVisible} from './exercises';
@@ -47,6 +49,19 @@ const findTombstone = (
     .where('id', '=', workoutId)
     .executeTakeFirst();
 
+export const buildResultRows = (
+  memberId: string,
+  workout: WorkoutContent,
+): Insertable<Tables['exerciseResults']>[] =>
+  listResults(workout).map(result => ({
+    ...result,
+    memberId,
+    estimateScore: getBestScore('estimate', result.sets),
+    weightScore: getBestScore('weight', result.sets),
+    repsScore: getBestScore('reps', result.sets),
+    sets: JSON.stringify(result.sets),
+  }));
+
 const replaceResults = async (
   transaction: Queryable,
   memberId: string,
@@ -56,14 +71,7 @@ const replaceResults = async (
     .deleteFrom('exerciseResults')
     .where('workoutId', '=', workout.id)
     .execute();
-  const rows = listResults(workout).map(result => ({
-    ...result,
-    memberId,
-    estimateScore: getBestScore('estimate', result.sets),
-    weightScore: getBestScore('weight', result.sets),
-    repsScore: getBestScore('reps', result.sets),
-    sets: JSON.stringify(result.sets),
-  }));
+  const rows = buildResultRows(memberId, workout);
   if (rows.length > 0) {
     await transaction.insertInto('exerciseResults').values(rows).execute();
   }
