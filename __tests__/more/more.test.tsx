@@ -2,14 +2,19 @@ import {screen} from '@testing-library/react-native';
 import {pressControl} from '../classes/support';
 import {renderSignedInApp} from '../support/app';
 
-test.each(['Membership', 'Billing', 'Documents', 'Review the gym', 'Security'])(
-  'More opens %s',
-  async name => {
-    await renderSignedInApp();
-    await pressControl('tab', 'More');
+test.each([
+  'Membership',
+  'Billing',
+  'Inbox',
+  'Documents',
+  'Review the gym',
+  'Notification settings',
+  'Security',
+])('More opens %s', async name => {
+  await renderSignedInApp();
+  await pressControl('tab', 'More');
 
-    await pressControl('button', name);
+  await pressControl('button', name);
 
-    expect(screen.getByRole('heading', {name})).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByRole('heading', {name})).toBeOnTheScreen();
+});

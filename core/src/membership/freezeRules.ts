@@ -19,10 +19,8 @@ const formatDate = (date: CalendarDate): string =>
   formatCalendarDate(date, 'd MMM yyyy');
 
 /** Returns the last frozen day. */
-export const getFreezeEndDate = ({
-  startDate,
-  days,
-}: FreezePeriod): CalendarDate => addCalendarDays(startDate, days - 1);
+const getFreezeEndDate = ({startDate, days}: FreezePeriod): CalendarDate =>
+  addCalendarDays(startDate, days - 1);
 
 export const formatFreezePeriod = (period: FreezePeriod): string =>
   period.days === 1

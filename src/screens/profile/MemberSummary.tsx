@@ -6,6 +6,9 @@ import {useMember} from '../../queries/profile';
 import {spacing} from '../../theme';
 import Avatar from './Avatar';
 
+/** Below this width, the action wraps under the photo. */
+const MIN_NAME_WIDTH = 120;
+
 const MemberSummary = ({action}: {action?: ReactNode}): React.JSX.Element => {
   const member = useMember();
   const gym = useGym();
@@ -29,7 +32,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingBottom: spacing.xs,
   },
-  names: {flexGrow: 1, flexBasis: 88, gap: spacing.xs},
+  names: {flexGrow: 1, flexBasis: MIN_NAME_WIDTH, gap: spacing.xs},
 });
 
 export default MemberSummary;
