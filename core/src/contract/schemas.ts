@@ -17,6 +17,10 @@ const hasSupportedYear = (isoText: string): boolean => {
 const isStorableText = (text: string): boolean =>
   !text.includes('\0') && !UNPAIRED_SURROGATE.test(text);
 
+/** PostgreSQL refuses a larger offset, and a very long fraction. */
+const isStorableInstant = (isoText: string): boolean =>
+  /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d\d)$/.test(isoText);
+
 export const idSchema = z.guid('Use a UUID.').toLowerCase();
 
 export const idParamsSchema = z.object({id: idSchema});
@@ -29,7 +33,11 @@ export const dateSchema = z.iso
 /** An ISO 8601 instant with `Z` or an offset. Responses always use `Z`. */
 export const instantSchema = z.iso
   .datetime({offset: true, error: 'Use an ISO 8601 time with Z or an offset.'})
-  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
+  .refine(
+    isStorableInstant,
+    'Use an offset of at most 15:59 and at most 9 decimals of a second.',
+  );
 
 /** Trimmed text of at most `maxLength` characters, which may be empty. */
 export const createTextSchema = (maxLength: number): z.ZodString =>

@@ -3,6 +3,7 @@ import {buildLink} from '@chalkspot/core/links';
 import type {MemberCaller} from '../auth/callers';
 import type {Queryable} from '../database/connection';
 import {createNotFoundError, HttpError} from '../http/errors';
+import {getInvoice} from './invoices';
 import {runWithWalletLock} from './ledger';
 import {findPaymentPageUrl} from './paymentPages';
 
@@ -60,6 +61,9 @@ export const createTopUp = async (
       'no_payment_page',
       'Your gym doesn’t take top-ups in the app yet.',
     );
+  }
+  if (returnToInvoiceId) {
+    await getInvoice(db, caller.memberId, returnToInvoiceId);
   }
   const {paymentRef} = await insertPendingTopUp(db, caller, amountMinor);
   const checkoutUrl = new URL(pageUrl);

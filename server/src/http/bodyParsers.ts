@@ -28,6 +28,10 @@ export const addBodyParsers = (app: FastifyInstance): void => {
   app.addContentTypeParser(
     UPLOAD_CONTENT_TYPES,
     {parseAs: 'buffer'},
-    (_request, bytes, done) => done(null, bytes),
+    (request, bytes, done) => {
+      // A Buffer would pass as a JSON object whose fields are all optional.
+      const takesUpload = request.routeOptions.schema?.consumes !== undefined;
+      done(null, takesUpload ? bytes : undefined);
+    },
   );
 };
