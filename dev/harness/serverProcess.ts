@@ -17,22 +17,19 @@ export interface ServerProcess {
 /** Starts the production entry point as a child process, with the settings in `environment`. */
 export const startServerProcess = async (
   environment: Record<string, string>,
+  entryPath = 'src/commands/serve.ts',
 ): Promise<ServerProcess> => {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'src/commands/serve.ts'],
-    {
-      cwd: SERVER_DIRECTORY,
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        HOST: '127.0.0.1',
-        LOG_LEVEL: 'info',
-        ...environment,
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+    cwd: SERVER_DIRECTORY,
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      HOST: '127.0.0.1',
+      LOG_LEVEL: 'info',
+      ...environment,
     },
-  );
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const killChild = (): boolean => child.kill('SIGKILL');
   process.once('exit', killChild);
   const exitCode = once(child, 'exit').then(([code]): number | null => {

@@ -18,6 +18,7 @@ import type {ServerContext} from './context';
 import {registerDocumentRoutes} from './documents/routes';
 import {registerGymRoutes} from './gyms/routes';
 import {addBodyParsers} from './http/bodyParsers';
+import {addDrainHooks} from './http/draining';
 import {createNotFoundError, sendErrorResponse} from './http/errors';
 import {createLoggerOptions, logResponse, type LogStream} from './http/logging';
 import {registerOpenApi} from './http/openapi';
@@ -33,7 +34,7 @@ import {registerWorkoutRoutes} from './workouts/routes';
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 120_000;
 
-const createHttpServer = async (
+export const createHttpServer = async (
   {settings, clock}: ServerContext,
   logStream?: LogStream,
 ): Promise<FastifyInstance> => {
@@ -43,6 +44,7 @@ const createHttpServer = async (
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: sendErrorResponse,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -52,6 +54,7 @@ const createHttpServer = async (
     throw createNotFoundError('address');
   });
   addBodyParsers(app);
+  addDrainHooks(app);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header('cache-control', 'no-store');
     reply.header(SERVER_TIME_HEADER, clock.getNow().toISOString());

@@ -15,7 +15,7 @@ import type {BookingRow} from './tables';
 /** Bounds how long one transaction holds its member and class locks. */
 const MAX_BATCH_SIZE = 100;
 
-const BOOKING_COLUMNS = `id, member_id AS "memberId", session_id AS "sessionId", status,
+export const BOOKING_COLUMNS = `id, member_id AS "memberId", session_id AS "sessionId", status,
   created_at AS "createdAt", late, cancel_reason AS "cancelReason", promoted_at AS "promotedAt",
   moved_from AS "movedFrom", starts_at AS "startsAt", outcome, waitlist_pos AS "waitlistPos", rating,
   branch_id AS "branchId", name, category, coach_name AS "coachName", description, date,

@@ -3,7 +3,13 @@ import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Tables} from './tables';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+/** These timeouts detect a peer that disappeared without closing its connection. */
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
 
 /** The query builder, on the pool or inside a transaction. */
 export type Queryable = Kysely<Tables>;
@@ -42,10 +48,9 @@ const ignoreConnectionError = (): void => {};
 /** Opens a pool to `url`. Close it with `pool.end()`. */
 export const connectDatabase = (url: string, poolSize = 4): Database => {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: url,
     max: poolSize,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
     types: createTypeParsers(),
   });
   pool.on('error', ignoreConnectionError);

@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import type {FastifyBaseLogger} from 'fastify';
 import {
   Logger,
@@ -11,11 +12,19 @@ import {billingJobs} from '../billing/jobs';
 import {classJobs} from '../classes/jobs';
 import type {ServerContext} from '../context';
 import {notificationJobs} from '../notifications/jobs';
+import {unlockAbandonedJobsJob} from './abandonedJobs';
 import type {Job} from './job';
 
 const JOB_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 1000;
+
+export interface Worker {
+  /** Finishes the jobs in progress. */
+  stop(): Promise<void>;
+}
 
 const ALL_JOBS: Job<unknown>[] = [
+  unlockAbandonedJobsJob,
   ...authJobs,
   ...billingJobs,
   ...classJobs,
@@ -27,7 +36,7 @@ const createWorkerLogger = (log: FastifyBaseLogger): Logger =>
     log[level === 'warning' ? 'warn' : level]({source: 'jobs'}, message);
   });
 
-export const startWorker = (
+const startRunner = (
   context: ServerContext,
   log: FastifyBaseLogger,
   runsScheduler: boolean,
@@ -53,6 +62,45 @@ export const startWorker = (
     noHandleSignals: true,
     logger: createWorkerLogger(log),
     taskList,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     parsedCronItems: runsScheduler ? parseCronItems(cronItems) : [],
   });
+};
+
+/** Runs jobs. A runner shuts itself down when it cannot record a job's result, and is then replaced. */
+export const startWorker = async (
+  context: ServerContext,
+  log: FastifyBaseLogger,
+  runsScheduler: boolean,
+): Promise<Worker> => {
+  let activeRunner: Runner | undefined;
+  let pendingRestart: Promise<void> | undefined;
+  let isStopped = false;
+
+  const activateRunner = async (): Promise<void> => {
+    activeRunner = await startRunner(context, log, runsScheduler);
+    activeRunner.promise.catch(logRunnerError);
+    activeRunner.events.once('stop', () => {
+      activeRunner = undefined;
+      pendingRestart = restartRunner();
+    });
+  };
+  const restartRunner = async (): Promise<void> => {
+    while (!activeRunner && !isStopped) {
+      await setTimeout(RESTART_DELAY_MS);
+      await activateRunner().catch(logRunnerError);
+    }
+  };
+  const logRunnerError = (error: unknown): void =>
+    log.error({err: error}, 'job runner failed');
+
+  await activateRunner();
+  return {
+    stop: async () => {
+      isStopped = true;
+      await pendingRestart;
+      await activeRunner?.stop();
+    },
+  };
 };

@@ -1,6 +1,7 @@
 import {EventEmitter} from 'node:events';
 import type {FastifyBaseLogger} from 'fastify';
 import pg from 'pg';
+import {CONNECTION_OPTIONS} from '../database/connection';
 
 const RECONNECT_DELAY_MS = 500;
 
@@ -29,7 +30,10 @@ export const startPushListener = async (
     log.warn({err: error}, 'push listener connection failed');
 
   const connectClient = async (): Promise<void> => {
-    client = new pg.Client({connectionString: databaseUrl, keepAlive: true});
+    client = new pg.Client({
+      ...CONNECTION_OPTIONS,
+      connectionString: databaseUrl,
+    });
     client.on('notification', ({payload = ''}) => emitter.emit(payload));
     client.on('error', logConnectionError);
     client.once('end', () => {
@@ -42,6 +46,7 @@ export const startPushListener = async (
     });
     await client.connect();
     await client.query('LISTEN push_messages');
+    log.info('push listener connected');
     // NOTIFY events sent while disconnected are lost, so every poll checks again.
     signalAllSubscribers();
   };
