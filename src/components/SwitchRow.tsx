@@ -1,12 +1,14 @@
-import {Pressable, StyleSheet, Switch} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useIsOffline} from '../contexts/RuntimeContext';
-import {colors, MIN_TOUCH_SIZE, spacing} from '../theme';
+import {colors, spacing} from '../theme';
 import Card from './Card';
+import Icon from './Icon';
 import Text from './Text';
+import Touchable from './Touchable';
 
 interface Props {
   label: string;
-  hint?: string;
+  hint: string;
   value: boolean;
   isSaving: boolean;
   onChange(value: boolean): void;
@@ -20,39 +22,36 @@ const SwitchRow = ({
   isSaving,
   onChange,
 }: Props): React.JSX.Element => {
-  const isDisabled = useIsOffline() || isSaving;
+  const isOffline = useIsOffline();
   return (
-    <Card style={styles.row}>
-      {/* The text extends the touch target. Screen readers and keyboards use the switch. */}
-      <Pressable
-        accessible={false}
-        focusable={false}
-        disabled={isDisabled}
+    <Card style={styles.card}>
+      <Touchable
+        role="switch"
+        aria-label={label}
+        aria-checked={value}
+        aria-busy={isSaving}
+        accessibilityHint={hint}
+        disabled={isOffline || isSaving}
         onPress={() => onChange(!value)}
-        style={styles.texts}>
-        <Text>{label}</Text>
-        {hint !== undefined && <Text variant="caption">{hint}</Text>}
-      </Pressable>
-      <Switch
-        accessibilityLabel={label}
-        value={value}
-        disabled={isDisabled}
-        onValueChange={nextValue => onChange(nextValue)}
-        trackColor={{false: colors.outline, true: colors.primary}}
-        ios_backgroundColor={colors.outline}
-        thumbColor={colors.row}
-      />
+        style={styles.row}>
+        <View style={styles.texts}>
+          <Text>{label}</Text>
+          <Text variant="caption">{hint}</Text>
+        </View>
+        <Icon
+          name={value ? 'toggle-switch' : 'toggle-switch-off'}
+          size={48}
+          color={value ? colors.primary : colors.outline}
+        />
+      </Touchable>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-  },
-  texts: {flex: 1, justifyContent: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE},
+  card: {paddingVertical: spacing.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  texts: {flex: 1, gap: 2},
 });
 
 export default SwitchRow;

@@ -36,14 +36,14 @@ const InboxRow = ({
     <Card isTinted={!isUnread} onPress={onPress} style={styles.row}>
       <IconTile icon={ICON_BY_TYPE[type]} />
       <View style={styles.texts}>
-        <View style={styles.heading}>
-          <Text variant="heading">{title}</Text>
+        <Text variant="heading">{title}</Text>
+        <Text>{body}</Text>
+        <View style={styles.footer}>
+          <Text variant="caption">{time}</Text>
           {isUnread && (
             <StatusPill tone="info" label={t('notifications.inbox.unread')} />
           )}
         </View>
-        <Text>{body}</Text>
-        <Text variant="caption">{time}</Text>
       </View>
     </Card>
   );
@@ -52,9 +52,11 @@ const InboxRow = ({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md},
   texts: {flex: 1, gap: spacing.xs},
-  heading: {
+  footer: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: 20,
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
