@@ -20,22 +20,36 @@ CREATE TABLE weekly_steps (
 );
 CREATE INDEX ON weekly_steps (gym_id, week_start, steps DESC, member_id) WHERE is_listed;
 
-CREATE FUNCTION update_weekly_steps() RETURNS trigger LANGUAGE plpgsql AS $$
+-- Both triggers add to the total, which stays correct when several dates upload concurrently.
+CREATE FUNCTION add_inserted_steps() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   INSERT INTO weekly_steps (member_id, gym_id, week_start, steps, is_listed)
-  SELECT id, gym_id, date_trunc('week', NEW.date::timestamp)::date,
-    NEW.steps - coalesce(OLD.steps, 0), leaderboard_opt_in
-  FROM members
-  WHERE id = NEW.member_id
-  -- The lock keeps a concurrent opt-out from missing the new row.
-  FOR SHARE
-  -- Adding the difference stays correct when several dates upload concurrently.
+  SELECT member_id, gym_id, week_start, steps, leaderboard_opt_in
+  FROM (
+    SELECT member_id, date_trunc('week', date::timestamp)::date AS week_start, sum(steps) AS steps
+    FROM new_days
+    GROUP BY member_id, week_start
+  ) AS weeks
+  JOIN members ON members.id = weeks.member_id
+  -- The lock keeps a concurrent opt-out from missing a new row.
+  FOR SHARE OF members
   ON CONFLICT (member_id, week_start) DO UPDATE SET steps = weekly_steps.steps + excluded.steps;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER update_weekly_steps AFTER INSERT OR UPDATE OF steps ON daily_activity
-FOR EACH ROW EXECUTE FUNCTION update_weekly_steps();
+CREATE TRIGGER add_inserted_steps AFTER INSERT ON daily_activity
+REFERENCING NEW TABLE AS new_days
+FOR EACH STATEMENT EXECUTE FUNCTION add_inserted_steps();
+
+CREATE FUNCTION add_step_difference() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE weekly_steps SET steps = steps + NEW.steps - OLD.steps
+  WHERE member_id = NEW.member_id AND week_start = date_trunc('week', NEW.date::timestamp)::date;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER add_step_difference AFTER UPDATE OF steps ON daily_activity
+FOR EACH ROW WHEN (OLD.steps <> NEW.steps) EXECUTE FUNCTION add_step_difference();
 
 CREATE FUNCTION copy_leaderboard_opt_in() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -4,29 +4,27 @@ import {
   type LeaderboardEntry,
 } from '@chalkspot/core/activity/contract';
 import {getPublicName} from '@chalkspot/core/activity/publicName';
-import {addCalendarDays, getWeekStart} from '@chalkspot/core/time';
-import {type SelectQueryBuilder, sql} from 'kysely';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  getWeekStart,
+} from '@chalkspot/core/time';
+import {sql} from 'kysely';
 import type {MemberCaller} from '../auth/callers';
 import type {Queryable} from '../database/connection';
-import type {Tables} from '../database/tables';
-
-const selectListedRows = (
-  db: Queryable,
-  {gymId, today}: MemberCaller,
-): SelectQueryBuilder<Tables, 'weeklySteps', object> =>
-  db
-    .selectFrom('weeklySteps')
-    .where('weeklySteps.gymId', '=', gymId)
-    .where('weekStart', '=', getWeekStart(today))
-    .where('isListed', '=', sql.lit(true));
 
 const listTopEntries = async (
   db: Queryable,
   caller: MemberCaller,
+  weekStart: CalendarDate,
 ): Promise<LeaderboardEntry[]> => {
-  const rows = await selectListedRows(db, caller)
+  const rows = await db
+    .selectFrom('weeklySteps')
     .innerJoin('members', 'members.id', 'memberId')
     .select(['memberId', 'name', 'steps'])
+    .where('weeklySteps.gymId', '=', caller.gymId)
+    .where('weekStart', '=', weekStart)
+    .where('isListed', '=', true)
     .orderBy('steps', 'desc')
     .orderBy('memberId')
     .limit(LEADERBOARD_SIZE)
@@ -39,36 +37,29 @@ const listTopEntries = async (
   }));
 };
 
-/** Returns null unless the caller has opted in. */
+/** Returns null unless the member has opted in. */
 const getOwnEntry = async (
   db: Queryable,
-  caller: MemberCaller,
+  memberId: string,
+  weekStart: CalendarDate,
 ): Promise<LeaderboardEntry | null> => {
-  const member = await db
+  const steps = sql<number>`coalesce(steps, 0)`;
+  const row = await db
     .selectFrom('members')
     .leftJoin('weeklySteps', join =>
-      join
-        .onRef('memberId', '=', 'members.id')
-        .on('weekStart', '=', getWeekStart(caller.today)),
+      join.onRef('memberId', '=', 'members.id').on('weekStart', '=', weekStart),
     )
-    .select(['name', 'steps'])
-    .where('members.id', '=', caller.memberId)
+    .select([
+      'name',
+      steps.as('steps'),
+      sql<number>`get_step_rank(members.gym_id, ${weekStart}, ${steps})`.as(
+        'rank',
+      ),
+    ])
+    .where('members.id', '=', memberId)
     .where('leaderboardOptIn', '=', true)
     .executeTakeFirst();
-  if (!member) {
-    return null;
-  }
-  const steps = member.steps ?? 0;
-  const {higherCount} = await selectListedRows(db, caller)
-    .select(builder => builder.fn.countAll<number>().as('higherCount'))
-    .where('steps', '>', steps)
-    .executeTakeFirstOrThrow();
-  return {
-    rank: higherCount + 1,
-    name: getPublicName(member.name),
-    steps,
-    isMe: true,
-  };
+  return row ? {...row, name: getPublicName(row.name), isMe: true} : null;
 };
 
 export const getLeaderboard = async (
@@ -76,11 +67,13 @@ export const getLeaderboard = async (
   caller: MemberCaller,
 ): Promise<Leaderboard> => {
   const weekStart = getWeekStart(caller.today);
-  const items = await listTopEntries(db, caller);
+  const items = await listTopEntries(db, caller, weekStart);
   return {
     items,
     nextCursor: null,
-    me: items.find(entry => entry.isMe) ?? (await getOwnEntry(db, caller)),
+    me:
+      items.find(entry => entry.isMe) ??
+      (await getOwnEntry(db, caller.memberId, weekStart)),
     weekStart,
     weekEnd: addCalendarDays(weekStart, 6),
   };

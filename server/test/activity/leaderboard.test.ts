@@ -144,3 +144,30 @@ test('another gym’s members are not listed', async ({otherGym, member}) => {
 
   expect((await getLeaderboard(member)).items).toEqual([]);
 });
+
+test('the rank function agrees with the list after concurrent uploads and opt-outs', async ({
+  server,
+  gym,
+}) => {
+  const members = await Promise.all(
+    Array.from({length: 8}, () => createRankedMember(gym, 'Sam Kelly', 250)),
+  );
+
+  await Promise.all(
+    members.flatMap((member, index) => [
+      uploadSteps(member, index * 125),
+      uploadSteps(member, 900 - index * 110),
+      setLeaderboardOptIn(member, index % 3 > 0),
+      uploadSteps(member, index * 83, '2027-01-06'),
+      uploadSteps(member, index * 300, '2026-12-30'),
+    ]),
+  );
+
+  const {items} = await getLeaderboard(members[0]);
+  const {rows} = await server.context.database.pool.query(
+    "SELECT get_step_rank($1, '2027-01-04', steps) AS rank FROM unnest($2::int[]) AS steps",
+    [gym.id, items.map(entry => entry.steps)],
+  );
+  expect(items).toHaveLength(5);
+  expect(items).toMatchObject(rows);
+});
