@@ -4,7 +4,7 @@ import {parseLink} from '@chalkspot/core/links';
 export type LinkTarget =
   | {screen: 'BookingDetail' | 'Invoice'; params: {id: string}}
   | {screen: 'Billing'; params: {view: 'wallet'}}
-  | {screen: 'Membership'; params?: undefined}
+  | {screen: 'Inbox' | 'Membership'; params?: undefined}
   | {screen: 'WorkoutLogger'; params?: undefined};
 
 /** Returns the screen that `link` opens, or undefined if it is not a valid Chalkspot link. */
@@ -14,6 +14,8 @@ export const resolveLink = (link: string | null): LinkTarget | undefined => {
   switch (parsedLink?.resource) {
     case 'bookings':
       return id ? {screen: 'BookingDetail', params: {id}} : undefined;
+    case 'inbox':
+      return {screen: 'Inbox'};
     case 'invoices':
       return id ? {screen: 'Invoice', params: {id}} : undefined;
     case 'membership':

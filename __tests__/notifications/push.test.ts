@@ -2,6 +2,7 @@ import {notificationRoutes} from '@chalkspot/core/notifications/contract';
 import {buildFixtureId} from '../../dev/fakes/fixtures/account';
 import {resolveLink} from '../../src/links';
 import {syncInBackground} from '../../src/tasks/backgroundSync';
+import {startQueryRefresh} from '../../src/tasks/queryRefresh';
 import {createRuntime} from '../../src/tasks/runtime';
 import {advanceTime, startSignedInRuntime} from '../support/app';
 
@@ -88,4 +89,23 @@ test.each([
   ['https://example.com/wallet', undefined],
 ])('resolves the link %s', (link, expectedTarget) => {
   expect(resolveLink(link)).toEqual(expectedTarget);
+});
+
+test.each([
+  ['chalkspot://inbox', ['/notifications']],
+  ['chalkspot://wallet', ['/notifications', '/wallet']],
+])('a push that links to %s reloads %s', async (link, expectedPaths) => {
+  const {session, services} = await startSignedInRuntime();
+  const paths = ['/notifications', '/wallet'];
+  paths.forEach(path => session.queryClient.setQueryData([path], {}));
+  serveMessages(services.api, [{...buildMessage(1), notification: {link}}]);
+  startQueryRefresh(session);
+
+  await session.push.receivePendingMessages();
+
+  expect(
+    paths.filter(
+      path => session.queryClient.getQueryState([path]).isInvalidated,
+    ),
+  ).toEqual(expectedPaths);
 });

@@ -2,6 +2,7 @@ const LINK_PREFIX = 'chalkspot://';
 
 const LINK_RESOURCES = [
   'bookings',
+  'inbox',
   'invoices',
   'membership',
   'wallet',

@@ -3,7 +3,11 @@ import {putAnnouncement} from '../../dev/harness/notifications';
 import {expect, test} from '../support/fixtures';
 import {openNotificationSettings} from './support';
 
-test('an announcement alerts an open app', async ({gym, member, phone}) => {
+test('an announcement’s alert opens the Inbox', async ({
+  gym,
+  member,
+  phone,
+}) => {
   await Promise.all([
     phone.page.waitForRequest('**/push/poll'),
     phone.signIn(member),
@@ -11,7 +15,8 @@ test('an announcement alerts an open app', async ({gym, member, phone}) => {
 
   await putAnnouncement(gym.office, {title: 'New racks'});
 
-  await expect(phone.getNotificationBanners()).toContainText('New racks');
+  await phone.tap(phone.getNotificationBanners());
+  await expect(phone.getButton(/^New racks.*Unread$/)).toBeVisible();
 });
 
 test('reading one item and then all lowers the unread count', async ({

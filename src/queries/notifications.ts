@@ -9,6 +9,7 @@ import {createRouteQuery, getPagedRouteKey} from '../api/routeQueries';
 import {useSession} from '../contexts/SessionContext';
 import type {NotificationRestriction} from '../services/push';
 import {getServerNow} from '../stores/networkStore';
+import {INBOX_ROUTES} from '../tasks/queryRefresh';
 import type {SessionBase} from '../tasks/sessionBase';
 import {
   type PagedRouteQueryResult,
@@ -23,10 +24,6 @@ import type {Setting} from './setting';
 type Routes = typeof notificationRoutes;
 
 const INBOX_INPUT = {query: {}};
-const INBOX_ROUTES = [
-  notificationRoutes.listNotifications,
-  notificationRoutes.getUnreadCount,
-];
 
 export const useInbox = (): PagedRouteQueryResult<
   Routes['listNotifications']

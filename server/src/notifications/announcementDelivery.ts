@@ -1,4 +1,5 @@
 import {setTimeout} from 'node:timers/promises';
+import {buildLink} from '@chalkspot/core/links';
 import type {Announcement} from '@chalkspot/core/notifications/contract';
 import {type CalendarDate, getCalendarDate} from '@chalkspot/core/time';
 import {sql} from 'kysely';
@@ -91,7 +92,7 @@ const deliverNextBatch = async (
         type: 'announcement',
         title,
         body,
-        link: null,
+        link: buildLink('inbox'),
         urgency: 'normal',
         announcementId,
       },
