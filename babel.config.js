@@ -1,6 +1,6 @@
 module.exports = api => {
   const apiUrl = process.env.CHALKSPOT_API_URL;
-  if (api.env('production') && !apiUrl?.startsWith('https://')) {
+  if (api.env() === 'production' && !apiUrl?.startsWith('https://')) {
     throw new Error(
       `A release needs CHALKSPOT_API_URL to start with https://, but it is ${apiUrl}`,
     );
