@@ -3,6 +3,8 @@ import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 
 const SERVER_DIRECTORY = new URL('../../server/', import.meta.url);
+/** Those of the `start` script in server/package.json. */
+const NODE_FLAGS = ['--heap-growing-percent=50', '--import', 'tsx'];
 const LISTENING_LOG_LINE = /Server listening at (http:[^"]+)/;
 
 export interface ServerProcess {
@@ -19,7 +21,7 @@ export const startServerProcess = async (
   environment: Record<string, string>,
   entryPath = 'src/commands/serve.ts',
 ): Promise<ServerProcess> => {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, entryPath], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,

@@ -1,7 +1,9 @@
 import type {Access} from '@chalkspot/core/contract/route';
 import {MEMBERSHIP_LAPSED_CODE} from '@chalkspot/core/membership/status';
 import type {CalendarDate} from '@chalkspot/core/time';
-import type {Database} from '../database/connection';
+import type {ServerContext} from '../context';
+import {createBatcher} from '../database/batcher';
+import {type Database, runPreparedStatement} from '../database/connection';
 import {HttpError} from '../http/errors';
 import {hashToken} from './tokens';
 
@@ -29,74 +31,122 @@ export interface CallerByAccess {
   turnstile: GymCaller;
 }
 
+/** Resolves the `authorization` header to a caller that `access` admits, or throws a 401 or 403. */
+export type Authenticator = (
+  access: Access,
+  authorization: string | undefined,
+) => Promise<CallerByAccess[Access]>;
+
+const MAX_BATCH_SIZE = 200;
+const MAX_CONCURRENT_BATCHES = 2;
+
 const GYM_TODAY = '($2::timestamptz AT TIME ZONE gyms.timezone)::date';
 const GYM_COLUMNS = `gyms.id AS "gymId", gyms.timezone, gyms.currency, ${GYM_TODAY} AS today`;
 
-const MEMBER_STATEMENT = {
-  name: 'authenticateMember',
+/** $1 is a JSON array of token hashes in hex. PostgreSQL would plan again for each SQL array. */
+const MEMBERS_STATEMENT = {
+  name: 'authenticateMembers',
   text: `
-    SELECT ${GYM_COLUMNS}, members.id AS "memberId", auth_sessions.id AS "authSessionId",
+    SELECT token_hash AS "tokenHash", ${GYM_COLUMNS}, members.id AS "memberId",
+      auth_sessions.id AS "authSessionId",
       NOT EXISTS (SELECT FROM list_valid_terms(members.id, ${GYM_TODAY})) AS "isLapsed"
-    FROM auth_tokens
+    FROM unnest(ARRAY(SELECT json_array_elements_text($1))) AS token_hash
+    JOIN auth_tokens ON auth_tokens.access_hash = decode(token_hash, 'hex')
     JOIN auth_sessions ON auth_sessions.id = auth_tokens.auth_session_id
     JOIN members ON members.id = auth_sessions.member_id
     JOIN gyms ON gyms.id = members.gym_id
-    WHERE auth_tokens.access_hash = $1 AND auth_tokens.access_expires_at > $2`,
+    WHERE auth_tokens.access_expires_at > $2`,
 };
 
-/** Prepared statements that take the token's hash as $1 and the current time as $2. */
-const STATEMENT_BY_ACCESS = {
-  anyMember: MEMBER_STATEMENT,
-  activeMember: MEMBER_STATEMENT,
+const GYM_KEY_BY_ACCESS = {
   office: {
-    name: 'authenticateOffice',
-    text: `SELECT ${GYM_COLUMNS} FROM gyms WHERE office_key_hash = $1`,
+    statement: {
+      name: 'authenticateOffice',
+      text: `SELECT ${GYM_COLUMNS} FROM gyms WHERE office_key_hash = $1`,
+    },
+    refusalMessage: 'Send the gym’s office key as a Bearer token.',
   },
   turnstile: {
-    name: 'authenticateTurnstile',
-    text: `SELECT ${GYM_COLUMNS} FROM gyms WHERE entry_key_hash = $1`,
+    statement: {
+      name: 'authenticateTurnstile',
+      text: `SELECT ${GYM_COLUMNS} FROM gyms WHERE entry_key_hash = $1`,
+    },
+    refusalMessage: 'Send the gym’s entry key as a Bearer token.',
   },
 };
 
 export const SESSION_ENDED_MESSAGE =
   'Your session has ended. Please sign in again.';
 
-const UNAUTHORIZED_MESSAGE_BY_ACCESS = {
-  anyMember: SESSION_ENDED_MESSAGE,
-  activeMember: SESSION_ENDED_MESSAGE,
-  office: 'Send the gym’s office key as a Bearer token.',
-  turnstile: 'Send the gym’s entry key as a Bearer token.',
+/** Returns the caller of each of `accessTokens`, or undefined for an invalid one. */
+const findMemberCallers = async (
+  {pool}: Database,
+  accessTokens: string[],
+  now: Date,
+): Promise<(MemberCaller | undefined)[]> => {
+  const tokenHashes = accessTokens.map(token =>
+    hashToken(token).toString('hex'),
+  );
+  const rows = await runPreparedStatement<MemberCaller & {tokenHash: string}>(
+    pool,
+    MEMBERS_STATEMENT,
+    [JSON.stringify(tokenHashes), now.toISOString()],
+  );
+  const callerByHash = new Map(
+    rows.map(({tokenHash, ...caller}) => [tokenHash, {...caller, now}]),
+  );
+  return tokenHashes.map(tokenHash => callerByHash.get(tokenHash));
 };
 
-/** Resolves the `authorization` header to a caller that `access` admits, or throws a 401 or 403. */
-export const authenticateCaller = async (
+const authenticateGym = async (
   {pool}: Database,
-  access: Access,
-  authorization: string | undefined,
+  access: keyof typeof GYM_KEY_BY_ACCESS,
+  key: string,
   now: Date,
-): Promise<CallerByAccess[Access]> => {
-  if (access === 'public') {
-    return null;
+): Promise<GymCaller> => {
+  const {statement, refusalMessage} = GYM_KEY_BY_ACCESS[access];
+  const [gym] = await runPreparedStatement<GymCaller>(pool, statement, [
+    hashToken(key),
+    now.toISOString(),
+  ]);
+  if (!gym) {
+    throw new HttpError(401, 'unauthorized', refusalMessage);
   }
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
-  const {rows} = await pool.query<GymCaller | MemberCaller>({
-    ...STATEMENT_BY_ACCESS[access],
-    values: [hashToken(token), now.toISOString()],
+  return {...gym, now};
+};
+
+export const createAuthenticator = ({
+  database,
+  clock,
+}: ServerContext): Authenticator => {
+  // Requests that arrive together share one query, so a rush does not fill the pool.
+  const findMemberCaller = createBatcher<string, MemberCaller | undefined>({
+    maxBatchSize: MAX_BATCH_SIZE,
+    maxConcurrentBatches: MAX_CONCURRENT_BATCHES,
+    getKey: accessToken => accessToken,
+    runBatch: accessTokens =>
+      findMemberCallers(database, accessTokens, clock.getNow()),
   });
-  const [caller] = rows;
-  if (!caller) {
-    throw new HttpError(
-      401,
-      'unauthorized',
-      UNAUTHORIZED_MESSAGE_BY_ACCESS[access],
-    );
-  }
-  if (access === 'activeMember' && 'isLapsed' in caller && caller.isLapsed) {
-    throw new HttpError(
-      403,
-      MEMBERSHIP_LAPSED_CODE,
-      'No active membership – contact your gym',
-    );
-  }
-  return {...caller, now};
+
+  return async (access, authorization) => {
+    if (access === 'public') {
+      return null;
+    }
+    const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
+    if (access === 'office' || access === 'turnstile') {
+      return authenticateGym(database, access, token, clock.getNow());
+    }
+    const caller = await findMemberCaller(token);
+    if (!caller) {
+      throw new HttpError(401, 'unauthorized', SESSION_ENDED_MESSAGE);
+    }
+    if (access === 'activeMember' && caller.isLapsed) {
+      throw new HttpError(
+        403,
+        MEMBERSHIP_LAPSED_CODE,
+        'No active membership – contact your gym',
+      );
+    }
+    return caller;
+  };
 };

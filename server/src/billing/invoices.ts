@@ -113,14 +113,22 @@ export const getInvoice = async (
   return invoice;
 };
 
+/** Totals each month that `pageInvoices`, newest first, reach into. */
 const sumMonths = (
   query: InvoiceQuery,
-  months: string[],
+  pageInvoices: Invoice[],
 ): Promise<InvoicePage['monthTotals']> => {
+  const newestDate = pageInvoices.at(0)?.date ?? null;
+  const oldestDate = pageInvoices.at(-1)?.date ?? null;
   const month = sql<string>`to_char(date::timestamp, 'YYYY-MM')`;
   return query
     .select([month.as('month'), 'currency', totalColumn])
-    .where(sql<boolean>`${month} = ANY(${months})`)
+    .where(
+      sql<boolean>`date >= date_trunc('month', ${oldestDate}::timestamp)::date`,
+    )
+    .where(
+      sql<boolean>`date < (date_trunc('month', ${newestDate}::timestamp) + interval '1 month')::date`,
+    )
     .groupBy(['month', 'currency'])
     .orderBy('month', 'desc')
     .orderBy('currency')
@@ -143,8 +151,7 @@ export const listInvoices = async (
     .limit(PAGE_SIZE + 1)
     .execute();
   const page = buildPage(rows, ({date, id}) => [date, id]);
-  const months = new Set(page.items.map(invoice => invoice.date.slice(0, 7)));
-  return {...page, monthTotals: await sumMonths(matchingInvoices, [...months])};
+  return {...page, monthTotals: await sumMonths(matchingInvoices, page.items)};
 };
 
 export const getBillingSummary = async (

@@ -7,13 +7,15 @@ import {
 } from '@chalkspot/core/classes/rules';
 import type {Pool} from 'pg';
 import type {GymCaller} from '../auth/callers';
+import {createBatcher} from '../database/batcher';
+import {runPreparedStatement} from '../database/connection';
 import {buildBooking} from './bookings';
-import {createKeyedBatcher} from './keyedBatcher';
 import {createRefusalError, type SeatRefusal} from './refusals';
 import type {BookingRow} from './tables';
 
 /** Bounds how long one transaction holds its member and class locks. */
 const MAX_BATCH_SIZE = 100;
+const MAX_CONCURRENT_BATCHES = 3;
 
 export const BOOKING_COLUMNS = `id, member_id AS "memberId", session_id AS "sessionId", status,
   created_at AS "createdAt", late, cancel_reason AS "cancelReason", promoted_at AS "promotedAt",
@@ -52,6 +54,7 @@ export interface SeatService {
 /** An element of `p_commands` in the SQL function run_seat_commands. */
 interface SeatCommand extends SeatCaller {
   action: 'book' | 'cancel' | 'markAttendance';
+  sessionId: string;
   /** The class start at which the time rule of `action` changes its answer. */
   startLimit: Date;
   expectedTerms?: CancelTerms;
@@ -62,26 +65,20 @@ type SeatResult = BookingRow & {refusal: SeatRefusal | null};
 
 export const createSeatService = (pool: Pool): SeatService => {
   // A rush on one class occupies one connection of the pool.
-  const enqueueCommand = createKeyedBatcher(
-    MAX_BATCH_SIZE,
-    async (sessionId, commands: SeatCommand[]) => {
-      const {rows} = await pool.query<SeatResult>({
-        ...RUN_COMMANDS_STATEMENT,
-        values: [
-          sessionId,
-          commands.map(({memberId}) => memberId),
-          JSON.stringify(commands),
-        ],
-      });
-      return rows;
-    },
-  );
+  const enqueueCommand = createBatcher<SeatCommand, SeatResult>({
+    maxBatchSize: MAX_BATCH_SIZE,
+    maxConcurrentBatches: MAX_CONCURRENT_BATCHES,
+    getKey: ({sessionId}) => sessionId,
+    runBatch: commands =>
+      runPreparedStatement(pool, RUN_COMMANDS_STATEMENT, [
+        commands.map(({memberId}) => memberId),
+        commands.map(({sessionId}) => sessionId),
+        JSON.stringify(commands),
+      ]),
+  });
 
-  const runCommand = async (
-    sessionId: string,
-    command: SeatCommand,
-  ): Promise<Booking> => {
-    const result = await enqueueCommand(sessionId, command);
+  const runCommand = async (command: SeatCommand): Promise<Booking> => {
+    const result = await enqueueCommand(command);
     if (!result) {
       throw new Error(
         `run_seat_commands returned no row for action ${command.action}`,
@@ -95,21 +92,24 @@ export const createSeatService = (pool: Pool): SeatService => {
 
   return {
     bookClass: (caller, sessionId) =>
-      runCommand(sessionId, {
+      runCommand({
         ...caller,
+        sessionId,
         action: 'book',
         startLimit: getLatestBookableStart(caller.now),
       }),
     cancelBooking: (caller, sessionId, expectedTerms) =>
-      runCommand(sessionId, {
+      runCommand({
         ...caller,
+        sessionId,
         action: 'cancel',
         startLimit: getEarliestFreeCancelStart(caller.now),
         expectedTerms,
       }),
     markAttendance: (caller, sessionId, status) =>
-      runCommand(sessionId, {
+      runCommand({
         ...caller,
+        sessionId,
         action: 'markAttendance',
         startLimit:
           status === 'noShow' ? caller.now : getLatestCheckInStart(caller.now),

@@ -3,6 +3,8 @@ import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Tables} from './tables';
 
+const PREPARED_STATEMENT_TIMEOUT_MS = 15_000;
+
 /** These timeouts detect a peer that disappeared without closing its connection. */
 export const CONNECTION_OPTIONS: pg.ClientConfig = {
   connectionTimeoutMillis: 10_000,
@@ -17,7 +19,6 @@ export type Queryable = Kysely<Tables>;
 export interface Database {
   url: string;
   db: Queryable;
-  /** For named prepared statements on hot paths, which Kysely does not support. */
   pool: pg.Pool;
 }
 
@@ -45,19 +46,43 @@ const createTypeParsers = (): pg.CustomTypesConfig => {
  */
 const ignoreConnectionError = (): void => {};
 
-/** Opens a pool to `url`. Close it with `pool.end()`. */
-export const connectDatabase = (url: string, poolSize = 4): Database => {
-  const pool = new pg.Pool({
-    ...CONNECTION_OPTIONS,
-    connectionString: url,
-    max: poolSize,
-    types: createTypeParsers(),
-  });
+export const createPool = (config: pg.PoolConfig): pg.Pool => {
+  const pool = new pg.Pool({...CONNECTION_OPTIONS, ...config});
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));
+  return pool;
+};
+
+/** Opens a pool to `url`. Close it with `pool.end()`. */
+export const connectDatabase = (url: string, poolSize = 4): Database => {
+  const pool = createPool({
+    connectionString: url,
+    max: poolSize,
+    // An open connection keeps its query plans, which a sudden rush needs.
+    idleTimeoutMillis: 0,
+    types: createTypeParsers(),
+  });
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
   return {url, db, pool};
+};
+
+/**
+ * Runs a named statement, which Kysely does not support. Other requests queue
+ * behind these, so the timeout discards a connection that has stopped answering.
+ */
+export const runPreparedStatement = async <Row extends pg.QueryResultRow>(
+  pool: pg.Pool,
+  {name, text}: {name: string; text: string},
+  values: unknown[],
+): Promise<Row[]> => {
+  const config = {
+    name,
+    text,
+    values,
+    query_timeout: PREPARED_STATEMENT_TIMEOUT_MS,
+  };
+  return (await pool.query<Row>(config)).rows;
 };

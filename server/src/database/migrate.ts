@@ -23,9 +23,9 @@ const readMigrations = async (): Promise<Record<string, Migration>> => {
 };
 
 /** Applies the job queue's migrations, then each unapplied file in `server/migrations`. */
-export const migrateDatabase = async ({url, db}: Database): Promise<void> => {
+export const migrateDatabase = async ({pool, db}: Database): Promise<void> => {
   await runMigrations({
-    connectionString: url,
+    pgPool: pool,
     logger: new Logger(() => () => {}),
   });
   const migrator = new Migrator({

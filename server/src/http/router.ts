@@ -5,7 +5,7 @@ import type {
 } from '@chalkspot/core/contract/route';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {z} from 'zod';
-import {authenticateCaller, type CallerByAccess} from '../auth/callers';
+import {type CallerByAccess, createAuthenticator} from '../auth/callers';
 import type {ServerContext} from '../context';
 import {HttpError} from './errors';
 import {buildRouteSchema} from './openapi';
@@ -78,8 +78,9 @@ const sendFile = (
 
 export const createRouter = (
   app: FastifyInstance,
-  {database, clock}: ServerContext,
+  context: ServerContext,
 ): Router => {
+  const authenticateCaller = createAuthenticator(context);
   app.decorateRequest('caller', null);
 
   const addRoute = <R extends Route>(route: R, handler: Handler<R>): void => {
@@ -90,10 +91,8 @@ export const createRouter = (
       bodyLimit: route.upload?.maxBytes,
       onRequest: async request => {
         request.caller = await authenticateCaller(
-          database,
           route.access,
           request.headers.authorization,
-          clock.getNow(),
         );
       },
       handler: async (request, reply) => {
@@ -106,7 +105,7 @@ export const createRouter = (
           body,
           upload,
           caller,
-          now: clock.getNow(),
+          now: context.clock.getNow(),
           request,
           reply,
         } as HandlerInput<R>;

@@ -7,10 +7,12 @@ import {
   type Runner,
   type TaskList,
 } from 'graphile-worker';
+import type {Pool} from 'pg';
 import {authJobs} from '../auth/jobs';
 import {billingJobs} from '../billing/jobs';
 import {classJobs} from '../classes/jobs';
 import type {ServerContext} from '../context';
+import {createPool} from '../database/connection';
 import {notificationJobs} from '../notifications/jobs';
 import {unlockAbandonedJobsJob} from './abandonedJobs';
 import type {Job} from './job';
@@ -38,6 +40,7 @@ const createWorkerLogger = (log: FastifyBaseLogger): Logger =>
 
 const startRunner = (
   context: ServerContext,
+  pool: Pool,
   log: FastifyBaseLogger,
   runsScheduler: boolean,
 ): Promise<Runner> => {
@@ -56,9 +59,8 @@ const startRunner = (
       : [],
   );
   return run({
-    connectionString: context.database.url,
+    pgPool: pool,
     concurrency: JOB_CONCURRENCY,
-    maxPoolSize: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(log),
     taskList,
@@ -74,12 +76,17 @@ export const startWorker = async (
   log: FastifyBaseLogger,
   runsScheduler: boolean,
 ): Promise<Worker> => {
+  // graphile-worker expects pg's default type parsers, which the main pool overrides.
+  const pool = createPool({
+    connectionString: context.database.url,
+    max: JOB_CONCURRENCY,
+  });
   let activeRunner: Runner | undefined;
   let pendingRestart: Promise<void> | undefined;
   let isStopped = false;
 
   const activateRunner = async (): Promise<void> => {
-    activeRunner = await startRunner(context, log, runsScheduler);
+    activeRunner = await startRunner(context, pool, log, runsScheduler);
     activeRunner.promise.catch(logRunnerError);
     activeRunner.events.once('stop', () => {
       activeRunner = undefined;
@@ -101,6 +108,7 @@ export const startWorker = async (
       isStopped = true;
       await pendingRestart;
       await activeRunner?.stop();
+      await pool.end();
     },
   };
 };

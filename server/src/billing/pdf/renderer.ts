@@ -24,7 +24,8 @@ const startRenderProcess = (): ChildProcess => {
     cwd: new URL('.', import.meta.url),
     execArgv: [
       '--import=tsx',
-      '--optimize-for-size',
+      '--heap-growing-percent=20',
+      '--max-semi-space-size=4',
       '--max-old-space-size=320',
     ],
     env: {...process.env, NODE_ENV: 'production'},
