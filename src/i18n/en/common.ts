@@ -11,6 +11,7 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   save: 'Save',
+  discard: 'Discard',
   done: 'Done',
   undo: 'Undo',
   all: 'All',

@@ -9,7 +9,6 @@ export const profile = {
   emailNote: 'You sign in as {{email}}. Your gym can change that for you.',
   saved: 'Profile saved',
   discardTitle: 'Discard your changes?',
-  discard: 'Discard',
   keepEditing: 'Keep editing',
   photo: {
     label: 'Profile photo',

@@ -13,6 +13,5 @@ export const reviews = {
   send: 'Send review',
   sent: 'Thanks for your review.',
   discardTitle: 'Discard this review?',
-  discard: 'Discard',
   keep: 'Keep writing',
 } as const;

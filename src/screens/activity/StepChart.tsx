@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import BarChart from '../../components/charts/BarChart';
 import Text from '../../components/Text';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
+import {joinDetails} from '../../i18n/format';
 import {formatActiveTime, formatCalories, formatSteps} from './format';
 import MonthGrid from './MonthGrid';
 import {getStepShade} from './stepShade';
@@ -25,8 +26,9 @@ const describeDay = (t: TFunction, {date, totals}: ActivityDay): string => {
         formatActiveTime(t, totals),
       ]
     : [t('activity.noData')];
-  return [formatCalendarDate(date, DATE_PATTERNS.weekdayDate), ...details].join(
-    ' · ',
+  return joinDetails(
+    formatCalendarDate(date, DATE_PATTERNS.weekdayDate),
+    ...details,
   );
 };
 

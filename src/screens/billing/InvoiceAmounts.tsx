@@ -4,14 +4,13 @@ import {
 } from '@chalkspot/core/billing/invoices';
 import {formatMoney} from '@chalkspot/core/billing/money';
 import type {Invoice} from '@chalkspot/core/billing/schemas';
-import {formatCalendarDate} from '@chalkspot/core/time';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
 import Divider from '../../components/Divider';
 import Text from '../../components/Text';
-import {DATE_PATTERNS} from '../../i18n/datePatterns';
+import {formatFullDate} from '../../i18n/format';
 
 /** The lines, tax, total and refunds. */
 const InvoiceAmounts = ({invoice}: {invoice: Invoice}): React.JSX.Element => {
@@ -60,7 +59,7 @@ const InvoiceAmounts = ({invoice}: {invoice: Invoice}): React.JSX.Element => {
                 ? 'billing.invoice.walletRefund'
                 : 'billing.invoice.refund',
               {
-                date: formatCalendarDate(date, DATE_PATTERNS.fullDate),
+                date: formatFullDate(date),
               },
             )}
             value={formatMoney(-amountMinor, currency)}

@@ -1,14 +1,14 @@
 import {formatPeriod} from '@chalkspot/core/billing/invoices';
 import type {Invoice} from '@chalkspot/core/billing/schemas';
-import {type CalendarDate, formatCalendarDate} from '@chalkspot/core/time';
+import {type CalendarDate} from '@chalkspot/core/time';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
-import {DATE_PATTERNS} from '../../i18n/datePatterns';
+import {formatFullDate} from '../../i18n/format';
 import {useGym} from '../../queries/gyms';
 
 const formatOptionalDate = (date: CalendarDate | null): string | null =>
-  date && formatCalendarDate(date, DATE_PATTERNS.fullDate);
+  date && formatFullDate(date);
 
 /** The dates, payment and seller, as far as the back office gave them. */
 const InvoiceFacts = ({invoice}: {invoice: Invoice}): React.JSX.Element => {

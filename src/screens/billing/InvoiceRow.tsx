@@ -5,6 +5,7 @@ import {memo} from 'react';
 import ListRow from '../../components/ListRow';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
+import {joinDetails} from '../../i18n/format';
 import AmountColumn from './AmountColumn';
 import InvoiceStatusPill from './InvoiceStatusPill';
 
@@ -16,7 +17,7 @@ const InvoiceRow = ({invoice}: {invoice: Invoice}): React.JSX.Element => {
     <ListRow
       isTinted
       title={description}
-      subtitle={number ? `${date} · ${number}` : date}
+      subtitle={joinDetails(date, number)}
       trailing={
         <AmountColumn amount={formatMoney(amountMinor, currency)}>
           <InvoiceStatusPill invoice={invoice} />

@@ -1,12 +1,10 @@
-import {getCalendarDate, HOUR_MS} from '@chalkspot/core/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import {useServerNow} from '../../contexts/useServerNow';
 import {useBillingSummary} from '../../queries/billing/invoices';
-import {useGym} from '../../queries/gyms';
+import {useGymClock} from '../../queries/gymClock';
 import CustomStatement from './CustomStatement';
 import StatementResult from './StatementResult';
 
@@ -15,7 +13,7 @@ const MIN_PICKER_YEAR_COUNT = 10;
 
 const Statement = (): React.JSX.Element => {
   const {t} = useTranslation();
-  const today = getCalendarDate(useServerNow(HOUR_MS), useGym().timezone);
+  const {today} = useGymClock();
   const currentYear = Number(today.slice(0, 4));
   const invoiceYears = useBillingSummary().data?.years ?? [];
   const years = [...new Set([currentYear, ...invoiceYears])].sort(

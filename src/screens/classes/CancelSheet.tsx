@@ -17,11 +17,12 @@ import Text from '../../components/Text';
 import {useToast} from '../../contexts/ToastContext';
 import {useServerNow} from '../../contexts/useServerNow';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
+import {joinDetails} from '../../i18n/format';
 import {
   useCancelBooking,
   useUpcomingBookings,
 } from '../../queries/classes/bookings';
-import {joinDetails, useClassText} from './useClassText';
+import {useClassText} from './useClassText';
 
 const TermsNotice = ({
   booking,
@@ -59,8 +60,8 @@ interface Props {
 }
 
 /**
- * The terms never change under the member's thumb. The request carries the terms
- * on screen, and if the server finds that others apply, the sheet asks again.
+ * `terms` is fixed when the sheet opens and is sent with the request. If the server
+ * answers that other terms apply, the sheet shows those and asks again.
  */
 const CancelSheet = ({
   booking: openedBooking,

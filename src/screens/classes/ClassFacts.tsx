@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
+import {joinDetails} from '../../i18n/format';
 import {formatLabelledGymTime} from '../../i18n/gymTime';
+import {useGymClock} from '../../queries/gymClock';
 import {useGym} from '../../queries/gyms';
 import {spacing} from '../../theme';
-import {joinDetails, useClassText} from './useClassText';
-import {useGymClock} from './useGymClock';
+import {useClassText} from './useClassText';
 
 const ClassFacts = ({session}: {session: ClassSession}): React.JSX.Element => {
   const {t} = useTranslation();

@@ -12,6 +12,7 @@ import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useServerNow} from '../../contexts/useServerNow';
+import {joinDetails} from '../../i18n/format';
 import {formatLabelledGymTime} from '../../i18n/gymTime';
 import {useUpcomingBookings} from '../../queries/classes/bookings';
 import {useUsualClass} from '../../queries/classes/schedule';
@@ -21,7 +22,7 @@ import BookButton from './BookButton';
 import BookingNotices from './BookingNotices';
 import BookingPill from './BookingPill';
 import TagRow from './TagRow';
-import {joinDetails, useClassText} from './useClassText';
+import {useClassText} from './useClassText';
 
 const chevron = <Icon name="chevron-right" color={colors.text} />;
 

@@ -6,11 +6,12 @@ import DateTile from '../../components/DateTile';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {joinDetails} from '../../i18n/format';
 import RatingBadge from '../reviews/RatingBadge';
 import ReviewButton from '../reviews/ReviewButton';
 import BookingPill from './BookingPill';
 import TagRow from './TagRow';
-import {joinDetails, useClassText} from './useClassText';
+import {useClassText} from './useClassText';
 
 interface Props {
   booking: Booking;

@@ -7,11 +7,11 @@ import type {EmptyStateProps} from '../../components/EmptyState';
 import QueryList from '../../components/query/QueryList';
 import {useUpcomingBookings} from '../../queries/classes/bookings';
 import {useSchedule, useScheduleFilter} from '../../queries/classes/schedule';
+import {useGymClock} from '../../queries/gymClock';
 import CancelSheet from './CancelSheet';
 import DayStrip from './DayStrip';
 import ScheduleFilters from './ScheduleFilters';
 import ScheduleRow from './ScheduleRow';
-import {useGymClock} from './useGymClock';
 
 interface Props {
   /** Today is shown when this is undefined or has passed. */

@@ -9,13 +9,14 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {joinDetails} from '../../i18n/format';
 import {colors, toneColors} from '../../theme';
 import Availability from './Availability';
 import BookButton from './BookButton';
 import BookingPill from './BookingPill';
 import CancelButton from './CancelButton';
 import TagRow from './TagRow';
-import {joinDetails, useClassText} from './useClassText';
+import {useClassText} from './useClassText';
 
 interface Props {
   session: ScheduledClass;

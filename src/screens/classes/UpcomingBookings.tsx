@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import QueryList from '../../components/query/QueryList';
 import type {SectionHeaderProps} from '../../components/SectionHeader';
 import {useUpcomingBookings} from '../../queries/classes/bookings';
+import {useGymClock} from '../../queries/gymClock';
 import CancelSheet from './CancelSheet';
 import UpcomingRow from './UpcomingRow';
 import {useClassText} from './useClassText';
-import {useGymClock} from './useGymClock';
 
 const UpcomingBookings = ({
   onFindClass,

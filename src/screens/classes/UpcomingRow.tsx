@@ -10,13 +10,14 @@ import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {usePendingAction} from '../../components/usePendingAction';
 import {useIsOffline} from '../../contexts/RuntimeContext';
+import {joinDetails} from '../../i18n/format';
 import {useShareCalendarEvent} from '../../queries/classes/bookings';
 import {colors, spacing} from '../../theme';
 import BookingNotices from './BookingNotices';
 import BookingPill from './BookingPill';
 import CancelButton from './CancelButton';
 import TagRow from './TagRow';
-import {joinDetails, useClassText} from './useClassText';
+import {useClassText} from './useClassText';
 
 const CalendarButton = ({booking}: {booking: Booking}): React.JSX.Element => {
   const {t} = useTranslation();

@@ -39,9 +39,6 @@ interface ClassText {
   describeCancelTerms(booking: Booking, now: Date): string;
 }
 
-export const joinDetails = (...details: string[]): string =>
-  details.filter(Boolean).join('\u00A0· ');
-
 export const useClassText = (): ClassText => {
   const {t} = useTranslation();
   const {timezone, branches} = useGym();

@@ -3,14 +3,13 @@ import {
   documentRoutes,
   type MemberDocument,
 } from '@chalkspot/core/documents/contract';
-import {formatCalendarDate} from '@chalkspot/core/time';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import {usePendingAction} from '../../components/usePendingAction';
-import {DATE_PATTERNS} from '../../i18n/datePatterns';
+import {formatFullDate} from '../../i18n/format';
 import {colors} from '../../theme';
 import {useOpenPdf} from './useOpenPdf';
 
@@ -32,7 +31,7 @@ const DocumentRow = ({
       leading={<IconTile icon="file-document-outline" />}
       title={title}
       subtitle={t('documents.issuedOn', {
-        date: formatCalendarDate(issuedAt, DATE_PATTERNS.fullDate),
+        date: formatFullDate(issuedAt),
       })}
       trailing={
         isPending ? (

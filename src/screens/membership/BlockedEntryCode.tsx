@@ -1,8 +1,8 @@
 import type {EntryBlocker} from '@chalkspot/core/membership/milestones';
 import {useTranslation} from 'react-i18next';
 import Text from '../../components/Text';
+import {formatFullDate} from '../../i18n/format';
 import EntryQr from './EntryQr';
-import {formatFullDate} from './formatFullDate';
 
 interface Props {
   blocker: EntryBlocker;

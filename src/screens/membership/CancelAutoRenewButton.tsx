@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import {useToast} from '../../contexts/ToastContext';
+import {formatFullDate} from '../../i18n/format';
 import {useCancelAutoRenew} from '../../queries/membership';
-import {formatFullDate} from './formatFullDate';
 
 interface Props {
   endDate: CalendarDate;

@@ -15,8 +15,8 @@ import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import {useToast} from '../../contexts/ToastContext';
+import {formatFullDate} from '../../i18n/format';
 import {useRequestFreeze} from '../../queries/membership';
-import {formatFullDate} from './formatFullDate';
 
 interface Props {
   membership: Membership;

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
+import {useGymClock} from '../../queries/gymClock';
 import {useMembership} from '../../queries/membership';
-import {useGymClock} from '../classes/useGymClock';
 import EntryCodeButton from './EntryCodeButton';
 import MembershipStatusPill from './MembershipStatusPill';
 

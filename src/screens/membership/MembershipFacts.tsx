@@ -2,8 +2,8 @@ import type {Membership} from '@chalkspot/core/membership/contract';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
+import {formatFullDate} from '../../i18n/format';
 import {useGym} from '../../queries/gyms';
-import {formatFullDate} from './formatFullDate';
 
 const MembershipFacts = ({
   membership,

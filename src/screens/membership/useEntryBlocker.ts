@@ -2,8 +2,8 @@ import {
   type EntryBlocker,
   findEntryBlocker,
 } from '@chalkspot/core/membership/milestones';
+import {useGymClock} from '../../queries/gymClock';
 import {useMembership} from '../../queries/membership';
-import {useGymClock} from '../classes/useGymClock';
 
 export const useEntryBlocker = (): EntryBlocker | undefined => {
   const membership = useMembership();

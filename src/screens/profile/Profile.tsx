@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import DateField from '../../components/DateField';
+import DiscardGuard from '../../components/DiscardGuard';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
+import {useGymClock} from '../../queries/gymClock';
 import {useMember} from '../../queries/profile';
-import {useGymClock} from '../classes/useGymClock';
-import DiscardGuard from './DiscardGuard';
 import PhotoEditor from './PhotoEditor';
 import {useProfileForm} from './useProfileForm';
 
@@ -61,7 +61,11 @@ const Profile = (): React.JSX.Element => {
           {t('profile.emailNote', {email})}
         </Text>
       </ScrollContent>
-      <DiscardGuard hasChanges={hasChanges} />
+      <DiscardGuard
+        hasChanges={hasChanges}
+        title={t('profile.discardTitle')}
+        dismissLabel={t('profile.keepEditing')}
+      />
     </Screen>
   );
 };

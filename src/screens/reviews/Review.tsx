@@ -4,15 +4,11 @@ import {
   reviewFormSchema,
 } from '@chalkspot/core/reviews/contract';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {
-  type NavigationAction,
-  usePreventRemove,
-} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import ConfirmSheet from '../../components/ConfirmSheet';
+import DiscardGuard from '../../components/DiscardGuard';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Text from '../../components/Text';
@@ -36,12 +32,8 @@ const Review = ({
     defaultValues: {rating: 0, text: ''},
   });
   const text = useWatch({control, name: 'text'}).trim();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(text !== '' && !isSuccess, ({data}) =>
-    setBlockedAction(data.action),
-  );
-  // An effect, because the screen can be left only after the render that lifts the guard above.
+  // An effect, because goBack is blocked until DiscardGuard has rendered with hasChanges false.
   useEffect(() => {
     if (isSuccess) {
       showToast({tone: 'good', message: t('reviews.sent')});
@@ -81,21 +73,11 @@ const Review = ({
           {t('reviews.audience')}
         </Text>
       </ScrollContent>
-      {blockedAction && (
-        <ConfirmSheet
-          title={t('reviews.discardTitle')}
-          confirmButton={{
-            label: t('reviews.discard'),
-            variant: 'danger',
-            onPress: () => {
-              setBlockedAction(undefined);
-              navigation.dispatch(blockedAction);
-            },
-          }}
-          dismissLabel={t('reviews.keep')}
-          onClose={() => setBlockedAction(undefined)}
-        />
-      )}
+      <DiscardGuard
+        hasChanges={text !== '' && !isSuccess}
+        title={t('reviews.discardTitle')}
+        dismissLabel={t('reviews.keep')}
+      />
     </Screen>
   );
 };

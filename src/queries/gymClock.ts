@@ -1,7 +1,7 @@
 import {type CalendarDate, getCalendarDate} from '@chalkspot/core/time';
 import {useMemo} from 'react';
-import {useServerNow} from '../../contexts/useServerNow';
-import {useGym} from '../../queries/gyms';
+import {useServerNow} from '../contexts/useServerNow';
+import {useGym} from './gyms';
 
 /** Returns the server's time and its date in the gym's zone. */
 export const useGymClock = (): {now: Date; today: CalendarDate} => {

@@ -4,19 +4,29 @@ import {
 } from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import {useAppNavigation} from '../../components/useAppNavigation';
+import {Keyboard} from 'react-native';
+import ConfirmSheet from './ConfirmSheet';
+import {useAppNavigation} from './useAppNavigation';
 
-/** Asks before the screen is left while it `hasChanges`. */
+interface Props {
+  hasChanges: boolean;
+  title: string;
+  dismissLabel: string;
+}
+
+/** Asks for confirmation before the screen is removed while it `hasChanges`. */
 const DiscardGuard = ({
   hasChanges,
-}: {
-  hasChanges: boolean;
-}): React.JSX.Element | null => {
+  title,
+  dismissLabel,
+}: Props): React.JSX.Element | null => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
   if (!blockedAction) {
     return null;
   }
@@ -27,13 +37,13 @@ const DiscardGuard = ({
   };
   return (
     <ConfirmSheet
-      title={t('profile.discardTitle')}
+      title={title}
       confirmButton={{
-        label: t('profile.discard'),
+        label: t('common.discard'),
         variant: 'danger',
         onPress: leaveScreen,
       }}
-      dismissLabel={t('profile.keepEditing')}
+      dismissLabel={dismissLabel}
       onClose={closeSheet}
     />
   );
