@@ -12,16 +12,21 @@ const LoginSection = ({
   state: {gymCode, password, logins},
   runtime,
 }: Props): React.JSX.Element => {
-  const [errorText, setErrorText] = useState('');
+  const [statusText, setStatusText] = useState('');
   const switchMember = async (email: string): Promise<void> => {
-    setErrorText('');
+    setStatusText('');
     await runtime.signOut();
-    const {account} = await authenticateMember(runtime.transport, {
+    const {account, isLapsed} = await authenticateMember(runtime.transport, {
       gymCode,
       email,
       password,
     });
     await runtime.startSession(account);
+    if (isLapsed) {
+      setStatusText(
+        'This is the read-only view. To see Sign in refuse this member, sign out and type the login.',
+      );
+    }
   };
   return (
     <section>
@@ -33,12 +38,12 @@ const LoginSection = ({
         <button
           key={email}
           onClick={() =>
-            switchMember(email).catch(error => setErrorText(String(error)))
+            switchMember(email).catch(error => setStatusText(String(error)))
           }>
           {email} · {description}
         </button>
       ))}
-      <output>{errorText}</output>
+      <output>{statusText}</output>
     </section>
   );
 };

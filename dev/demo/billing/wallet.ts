@@ -97,6 +97,12 @@ export const seedWalletHistory = async ({
   await addEntry(buildPastCaller(33, '19:05'), 'charge', 'Water bottle', 900);
   await addEntry(buildPastCaller(31, '18:40'), 'refund', 'Water bottle', 900);
   await payInvoice(db, payer, guestPass.id);
+  // The Inbox is in insertion order, so the backdated receipt would be listed among today's items.
+  await db
+    .deleteFrom('notifications')
+    .where('memberId', '=', memberId)
+    .where('createdAt', '=', payer.now.toISOString())
+    .execute();
   await insertTopUp(db, buildPastCaller(5, '09:38'), 2000, 'failed');
   await insertTopUp(db, buildPastCaller(5, '09:41'), 2000, 'succeeded');
   await addEntry(buildPastCaller(2, '08:04'), 'charge', 'Smoothie bar', 550);

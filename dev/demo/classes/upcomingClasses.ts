@@ -30,7 +30,9 @@ interface Scenario {
 /** Keyed by the start time, for every day, or by the number of days from today and the start time. */
 const SCENARIOS: Record<string, Scenario> = {
   '09:30': {surplus: -1},
+  '10:00': {surplus: -1},
   '12:15': {surplus: 0},
+  '17:30': {surplus: -1},
   '0 18:30': {surplus: -4, isBooked: true},
   '0 19:30': {surplus: -1},
   '1 09:30': {surplus: -5, isBooked: true},
