@@ -10,6 +10,7 @@ import Button from './Button';
 import Icon from './Icon';
 import {TONE_ICONS} from './Notice';
 import Text from './Text';
+import {useKeyboardHeight} from './useKeyboardHeight';
 
 const TAB_BAR_CLEARANCE = 92;
 
@@ -59,13 +60,18 @@ const ToastHost = ({
   position: 'top' | 'bottom';
 }): React.JSX.Element => {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
+  const clearance = Math.max(
+    useKeyboardHeight() + spacing.lg,
+    TAB_BAR_CLEARANCE,
+  );
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
       position={position}
       topOffset={insets.top + spacing.lg}
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      bottomOffset={insets.bottom + clearance}
     />
   );
 };

@@ -43,6 +43,7 @@ const ChangePasswordForm = (): React.JSX.Element => {
         label={t('auth.security.currentPassword')}
         autoComplete="current-password"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('newPassword')}
       />
       <PasswordField

@@ -27,7 +27,8 @@ const EntryQr = ({code, maxSide = MAX_SIDE}: Props): React.JSX.Element => {
       role="img"
       aria-label={label}
       onLayout={onLayout}
-      style={[styles.card, {maxWidth: maxSide}]}>
+      // Yoga applies aspectRatio before maxWidth, so the height needs its own limit.
+      style={[styles.card, {maxWidth: maxSide, maxHeight: maxSide}]}>
       <QRCode
         value={code ?? label}
         size={Math.floor(width * CODE_WIDTH_FRACTION)}
