@@ -31,7 +31,7 @@ export const membership = {
     cancel: 'Cancel auto-renew',
     confirmTitle: 'Cancel auto-renew?',
     confirmMessage:
-      'Your membership will end on {{date}}, and any classes booked after that will be cancelled. To renew later, contact your gym.',
+      'This term ends on {{date}}. Unless your gym has already added your next term, your membership ends then and later bookings are cancelled. To renew again, contact your gym.',
     confirmOverdueMessage:
       'Your last day was {{date}}, so your membership will end now and your booked classes will be cancelled.',
     keep: 'Keep auto-renew',
