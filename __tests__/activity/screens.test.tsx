@@ -3,8 +3,8 @@ import {profileRoutes} from '@chalkspot/core/profile/contract';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {FakeHttpError} from '../../dev/fakes/fakeApi';
 import {leaderboardFixture} from '../../dev/fakes/fixtures/activity';
-import {pressControl} from '../billing/support';
 import {renderSignedInApp} from '../support/app';
+import {pressControl} from '../support/controls';
 import {createServicesWithSteps} from './support';
 
 /** Opens Activity from the ring on Home, with `healthChanges` applied to the health service. */
@@ -12,20 +12,20 @@ const openActivity = async healthChanges => {
   const services = createServicesWithSteps();
   Object.assign(services.health, healthChanges);
   await renderSignedInApp(services);
-  await pressControl(/No step data today/);
+  await pressControl('button', /No step data today/);
   return services;
 };
 
 const saveGoal = async text => {
-  await pressControl(/Step goal/);
+  await pressControl('button', /Step goal/);
   fireEvent.changeText(screen.getByLabelText('Steps a day'), text);
-  await pressControl('Save');
+  await pressControl('button', 'Save');
 };
 
 test('connecting shows today’s steps against the goal', async () => {
   await openActivity();
 
-  await pressControl('Connect');
+  await pressControl('button', 'Connect');
 
   expect(screen.getByLabelText('6,240 of 8,000 steps today')).toBeOnTheScreen();
 });
@@ -35,9 +35,9 @@ test('an empty health store gets the explanation and the Settings link', async (
     readings: [],
     openSettings: jest.fn(async () => {}),
   });
-  await pressControl('Connect');
+  await pressControl('button', 'Connect');
 
-  await pressControl('Open Settings');
+  await pressControl('button', 'Open Settings');
 
   expect(screen.getByText(/^Access may be off/)).toBeOnTheScreen();
   expect(health.openSettings).toHaveBeenCalled();
@@ -48,7 +48,7 @@ test('an unreadable health store offers a retry', async () => {
     listReadings: jest.fn().mockRejectedValue(new Error('Phone is locked')),
   });
 
-  await pressControl('Connect');
+  await pressControl('button', 'Connect');
 
   expect(
     screen.getByRole('button', {name: /couldn’t read Health Connect/}),
@@ -70,9 +70,9 @@ test.each([
 
 test('30 days adds the calendar grid', async () => {
   await openActivity();
-  await pressControl('Connect');
+  await pressControl('button', 'Connect');
 
-  await pressControl('30 days', 'radio');
+  await pressControl('radio', '30 days');
 
   expect(
     screen.getByLabelText(/^Calendar of the last 30 days/),
@@ -111,7 +111,17 @@ test('the leaderboard shows the member’s rank below the top 50', async () => {
     me: {rank: 73, name: 'Maya O.', steps: 1200, isMe: true},
   }));
 
-  await pressControl('Leaderboard', 'tab');
+  await pressControl('tab', 'Leaderboard');
 
   expect(screen.getByLabelText('Rank 73, You, 1,200 steps')).toBeOnTheScreen();
+});
+
+test('an empty leaderboard still offers the opt-in', async () => {
+  await openActivity();
+
+  await pressControl('tab', 'Leaderboard');
+
+  expect(
+    screen.getByRole('switch', {name: 'Show me on the leaderboard'}),
+  ).toBeEnabled();
 });

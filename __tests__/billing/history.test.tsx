@@ -6,12 +6,8 @@ import {
   pendingTopUpFixture,
 } from '../../dev/fakes/fixtures/billing';
 import {advanceTime, renderSignedInApp} from '../support/app';
-import {
-  createBillingServices,
-  openBilling,
-  pressControl,
-  renderBilling,
-} from './support';
+import {pressControl} from '../support/controls';
+import {createBillingServices, openBilling, renderBilling} from './support';
 
 const paidInvoice = {
   ...invoiceFixture,
@@ -28,7 +24,7 @@ test('filters the saved invoices offline, although Billing was never opened', as
   act(() => services.setConnected(false));
   await openBilling();
 
-  await pressControl('Paid', 'radio');
+  await pressControl('radio', 'Paid');
 
   expect(screen.getByText('Locker rental')).toBeOnTheScreen();
   expect(screen.queryByText('All-Access Monthly')).toBeNull();
@@ -45,9 +41,9 @@ test('asks the server for the unpaid invoices of the chosen year', async () => {
     },
   });
 
-  await pressControl(/€94.00 unpaid · 1 failed, 1 due/);
-  await pressControl('Year: All years');
-  await pressControl(/2026/, 'radio');
+  await pressControl('button', /€94.00 unpaid · 1 failed, 1 due/);
+  await pressControl('button', 'Year: All years');
+  await pressControl('radio', /2026/);
 
   expect(api.listRequests(billingRoutes.listInvoices).at(-1).query).toEqual({
     status: 'unpaid',
@@ -67,9 +63,9 @@ test('opens the invoice that a wallet charge paid', async () => {
     invoices: [{...paidInvoice, paidFromWallet: true}],
     txns: [{...pendingTopUpFixture, ...charge}],
   });
-  await pressControl('Wallet activity', 'tab');
+  await pressControl('tab', 'Wallet activity');
 
-  await pressControl(/Balance €1.00/);
+  await pressControl('button', /Balance €1.00/);
 
   expect(screen.getByText('Payment method')).toBeOnTheScreen();
 });
@@ -85,7 +81,7 @@ test('shows a refund with its date and reason', async () => {
     invoices: [{...paidInvoice, refunds: [refund], refundedMinor: 1000}],
   });
 
-  await pressControl(/Part refunded/);
+  await pressControl('button', /Part refunded/);
 
   expect(screen.getByText('Refunded 6 Jan 2027')).toBeOnTheScreen();
   expect(screen.getByText('Pool closed')).toBeOnTheScreen();
@@ -100,11 +96,11 @@ test('pays the shown amount only after the member confirms it', async () => {
     ...invoiceFixture,
     status: 'paid',
   }));
-  await pressControl(/All-Access Monthly/);
-  await pressControl('Pay from wallet');
+  await pressControl('button', /All-Access Monthly/);
+  await pressControl('button', 'Pay from wallet');
   expect(api.listRequests(billingRoutes.payInvoice)).toEqual([]);
 
-  await pressControl('Pay €49.00');
+  await pressControl('button', 'Pay €49.00');
 
   expect(api.listRequests(billingRoutes.payInvoice)).toMatchObject([
     {query: {expectedAmountMinor: '4900'}},
@@ -117,7 +113,7 @@ test('offers the smallest top-up when the wallet is only cents short', async () 
     wallet: {balanceMinor: 4870},
   });
 
-  await pressControl(/All-Access Monthly/);
+  await pressControl('button', /All-Access Monthly/);
 
   expect(screen.getByRole('button', {name: 'Top up €1.00'})).toBeOnTheScreen();
 });
@@ -125,9 +121,9 @@ test('offers the smallest top-up when the wallet is only cents short', async () 
 test('shows an error and no file when a download times out', async () => {
   const {files} = await renderBilling({invoices: [paidInvoice]});
   files.downloadFile = () => Promise.reject(new Error('Timed out'));
-  await pressControl(/Locker rental/);
+  await pressControl('button', /Locker rental/);
 
-  await pressControl('Download PDF');
+  await pressControl('button', 'Download PDF');
 
   expect(screen.getByText(/couldn’t reach your gym/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Download PDF'})).toBeEnabled();
@@ -142,13 +138,13 @@ test('shares a statement that the viewer cannot show', async () => {
     ],
   }));
   const fileName = 'statement-2026-01-01-to-2026-12-31.pdf';
-  await pressControl('Statement');
-  await pressControl('2026', 'radio');
-  await pressControl('Download PDF');
+  await pressControl('button', 'Statement');
+  await pressControl('radio', '2026');
+  await pressControl('button', 'Download PDF');
 
   fireEvent(screen.getByText(fileName), 'error');
   await advanceTime();
-  await pressControl('Share');
+  await pressControl('button', 'Share');
 
   expect(screen.getByText('This file can’t be shown')).toBeOnTheScreen();
   expect(sharedFiles).toMatchObject([{fileName}]);

@@ -1,16 +1,11 @@
 import {billingRoutes} from '@chalkspot/core/billing/contract';
-import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {
   billingSummaryFixture,
   walletFixture,
 } from '../../dev/fakes/fixtures/billing';
-import {advanceTime, renderSignedInApp} from '../support/app';
-
-export const pressControl = async (name, role = 'button') => {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime(50);
-};
+import {renderSignedInApp} from '../support/app';
+import {pressControl} from '../support/controls';
 
 export const setWallet = (services, changes) =>
   services.api.setResponder(billingRoutes.getWallet, () => ({
@@ -47,8 +42,8 @@ export const createBillingServices = ({
 };
 
 export const openBilling = async () => {
-  await pressControl('More', 'tab');
-  await pressControl(/Billing/);
+  await pressControl('tab', 'More');
+  await pressControl('button', /Billing/);
 };
 
 export const renderBilling = async data => {

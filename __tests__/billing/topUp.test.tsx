@@ -2,10 +2,11 @@ import {billingRoutes} from '@chalkspot/core/billing/contract';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {pendingTopUpFixture} from '../../dev/fakes/fixtures/billing';
 import {advanceTime} from '../support/app';
-import {pressControl, renderBilling, setWallet} from './support';
+import {pressControl} from '../support/controls';
+import {renderBilling, setWallet} from './support';
 
 const typeAmount = async text => {
-  await pressControl('Top up');
+  await pressControl('button', 'Top up');
   fireEvent.changeText(screen.getByLabelText('Amount'), text);
   await advanceTime();
 };
@@ -28,7 +29,7 @@ test('refuses an amount above the limit at the field', async () => {
   const {api} = await renderBilling();
   await typeAmount('1001');
 
-  await pressControl('Pay');
+  await pressControl('button', 'Pay');
 
   expect(
     screen.getByText('Enter an amount from €1 to €1,000.'),
@@ -38,18 +39,18 @@ test('refuses an amount above the limit at the field', async () => {
 
 test('fills the amount from a preset chip', async () => {
   await renderBilling();
-  await pressControl('Top up');
+  await pressControl('button', 'Top up');
 
-  await pressControl('€50', 'radio');
+  await pressControl('radio', '€50');
 
   expect(screen.getByRole('button', {name: 'Pay €50.00'})).toBeOnTheScreen();
 });
 
 test('keeps the balance until the server confirms, even without a push', async () => {
   const services = await renderBilling();
-  await pressControl('Top up');
+  await pressControl('button', 'Top up');
   setWallet(services, {latestTopUp: pendingTopUpFixture});
-  await pressControl('Pay €20.00');
+  await pressControl('button', 'Pay €20.00');
   await advanceTime(10_000);
   expect(screen.getByText('Confirming payment')).toBeOnTheScreen();
   expect(screen.getByText('€0.00')).toBeOnTheScreen();
@@ -73,7 +74,7 @@ test.each([
     services.checkout.openCheckout = openCheckout;
     await typeAmount('19,99');
 
-    await pressControl('Pay €19.99');
+    await pressControl('button', 'Pay €19.99');
 
     expect(services.api.listRequests(billingRoutes.abandonTopUp)).toHaveLength(
       1,

@@ -8,7 +8,8 @@ import {
   buildClassFixture,
 } from '../../dev/fakes/fixtures/classes';
 import {advanceTime, renderSignedInApp} from '../support/app';
-import {createClassServices, pressControl} from './support';
+import {pressControl} from '../support/controls';
+import {createClassServices} from './support';
 
 const PAST_CLASS = buildClassFixture({
   date: '2027-01-05',
@@ -89,6 +90,15 @@ test('a late cancel shows how long before the start it was', async () => {
   await pressControl('button', /Spin 45/);
 
   expect(screen.getByText('1 h 59 min before the start')).toBeOnTheScreen();
+});
+
+test('an empty Past has no totals or filters', async () => {
+  await openBookings({});
+
+  await pressControl('tab', 'Past');
+
+  expect(screen.getByText('No past bookings yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Attended')).toBeNull();
 });
 
 test('Book again says when the class no longer runs', async () => {

@@ -1,15 +1,13 @@
 import {reviewRoutes} from '@chalkspot/core/reviews/contract';
-import {act, screen} from '@testing-library/react-native';
-import Home from '../../src/screens/home/Home';
+import {screen} from '@testing-library/react-native';
 import {renderSignedInApp} from '../support/app';
-import {pressControl} from './support';
+import {pressControl} from '../support/controls';
 
-test('Review without params sends a review of the gym', async () => {
+test('Review the gym sends a review without a class', async () => {
   const {services} = await renderSignedInApp();
   services.api.setResponder(reviewRoutes.createReview, ({body}) => body);
-  await act(async () =>
-    screen.UNSAFE_getByType(Home).props.navigation.navigate('Review'),
-  );
+  await pressControl('tab', 'More');
+  await pressControl('button', 'Review the gym');
   expect(
     screen.getByText('How do you like Northside Fitness?'),
   ).toBeOnTheScreen();

@@ -8,7 +8,8 @@ import {
   buildClassFixture,
 } from '../../dev/fakes/fixtures/classes';
 import {advanceTime, renderSignedInApp} from '../support/app';
-import {createClassServices, pressControl} from './support';
+import {pressControl} from '../support/controls';
+import {createClassServices} from './support';
 
 const openSchedule = async (classFields, upcoming) => {
   const session = buildClassFixture(classFields);
@@ -130,4 +131,13 @@ test('class detail shows the description and 0 spots left', async () => {
 
   expect(screen.getByText('Climbs and sprints.')).toBeOnTheScreen();
   expect(screen.getByText('0 spots left of 20')).toBeOnTheScreen();
+});
+
+test('class detail shows a long name without truncating it', async () => {
+  const name = 'Spin for Intermediate and Advanced Riders';
+  await openSchedule({name});
+
+  await pressControl('button', new RegExp(name));
+
+  expect(screen.getByRole('heading', {name})).not.toHaveProp('numberOfLines');
 });

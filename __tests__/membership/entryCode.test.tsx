@@ -5,8 +5,8 @@ import {act, screen} from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {FakeHttpError} from '../../dev/fakes/fakeApi';
 import {membershipFixture} from '../../dev/fakes/fixtures/account';
-import {pressControl} from '../classes/support';
 import {advanceTime, renderSignedInApp} from '../support/app';
+import {pressControl} from '../support/controls';
 import {installAppStateEmitter} from './support';
 
 const getShownCode = () =>

@@ -3,8 +3,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FakeHttpError} from '../../dev/fakes/fakeApi';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {membershipFixture} from '../../dev/fakes/fixtures/account';
-import {pressControl} from '../classes/support';
 import {renderSignedInApp} from '../support/app';
+import {pressControl} from '../support/controls';
 
 const renderWithMembership = async changes => {
   const services = createFakeServices();

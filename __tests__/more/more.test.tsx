@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressControl} from '../classes/support';
 import {renderSignedInApp} from '../support/app';
+import {pressControl} from '../support/controls';
 
 test.each([
   'Membership',

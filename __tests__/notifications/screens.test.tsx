@@ -3,8 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {FakeHttpError} from '../../dev/fakes/fakeApi';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {notificationFixture} from '../../dev/fakes/fixtures/notifications';
-import {pressControl} from '../billing/support';
 import {renderSignedInApp} from '../support/app';
+import {pressControl} from '../support/controls';
 
 const openInboxWithItem = async changes => {
   const services = createFakeServices();
@@ -17,21 +17,21 @@ const openInboxWithItem = async changes => {
   api.setResponder(notificationRoutes.markRead, () => undefined);
   api.setResponder(notificationRoutes.markAllRead, () => undefined);
   await renderSignedInApp(services);
-  await pressControl('Inbox, 1 unread');
+  await pressControl('button', 'Inbox, 1 unread');
   return api;
 };
 
 const openSettings = async (services = createFakeServices()) => {
   await renderSignedInApp(services);
-  await pressControl('More', 'tab');
-  await pressControl('Notification settings');
+  await pressControl('tab', 'More');
+  await pressControl('button', 'Notification settings');
   return services;
 };
 
 test('an empty Inbox says what will appear', async () => {
   await renderSignedInApp();
 
-  await pressControl('Inbox');
+  await pressControl('button', 'Inbox');
 
   expect(screen.getByText('No messages yet')).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ test('tapping an item marks it read and opens its link', async () => {
     link: 'chalkspot://wallet',
   });
 
-  await pressControl(/Wallet topped up/);
+  await pressControl('button', /Wallet topped up/);
 
   expect(api.listRequests(notificationRoutes.markRead)).toMatchObject([
     {params: {id: notificationFixture.id}},
@@ -53,7 +53,7 @@ test('tapping an item marks it read and opens its link', async () => {
 test('Mark all read stops at the newest item on screen', async () => {
   const api = await openInboxWithItem();
 
-  await pressControl('Mark all read');
+  await pressControl('button', 'Mark all read');
 
   expect(api.listRequests(notificationRoutes.markAllRead)).toMatchObject([
     {query: {newestId: notificationFixture.id}},
@@ -66,7 +66,7 @@ test('a switch returns to its stored value when the save fails', async () => {
     throw new FakeHttpError(400);
   });
 
-  await pressControl('Payments', 'switch');
+  await pressControl('switch', 'Payments');
 
   expect(screen.getByText('Refused.')).toBeOnTheScreen();
   expect(screen.getByRole('switch', {name: 'Payments'})).toBeChecked();
@@ -81,7 +81,7 @@ test.each([
   const openSystemSettings = jest.spyOn(services.notifier, 'openSettings');
   await openSettings(services);
 
-  await pressControl(buttonName);
+  await pressControl('button', buttonName);
 
   expect(openSystemSettings).toHaveBeenCalledWith(restriction);
 });

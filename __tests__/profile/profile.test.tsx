@@ -1,8 +1,8 @@
 import {profileRoutes} from '@chalkspot/core/profile/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {memberFixture} from '../../dev/fakes/fixtures/account';
-import {pressControl} from '../classes/support';
 import {advanceTime, renderSignedInApp} from '../support/app';
+import {pressControl} from '../support/controls';
 
 const openProfile = async () => {
   const {services} = await renderSignedInApp();

@@ -1,3 +1,5 @@
+import {Dimensions} from 'react-native';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -11,3 +13,6 @@ delete Intl.ListFormat;
 beforeEach(() => {
   jest.useFakeTimers({now: new Date('2027-01-07T09:00:00Z')});
 });
+
+// The React Native preset reports a font scale of 2, which selects the large-text layouts.
+Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});

@@ -34,7 +34,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   // The content takes the free width of a shared line, so the action grows only on its own line.
-  content: {flexGrow: 1000, flexShrink: 1},
+  // Both must be flexible: Yoga ignores the flexBasis of an only flexible child, and would not wrap.
+  content: {flexGrow: 100_000, flexShrink: 1},
   action: {flexGrow: 1, maxWidth: '100%'},
 });
 

@@ -2,13 +2,15 @@ import {formatCalendarDate} from '@chalkspot/core/time';
 import {Picker} from '@react-native-picker/picker';
 import {type FieldValues, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {DATE_PATTERNS} from '../i18n/datePatterns';
 import {colors, fonts, radii, shadows, spacing} from '../theme';
 import type {Option} from './choice';
 import FieldFrame from './FieldFrame';
 import type {FormFieldProps} from './TextField';
 
+/** At a font scale of 1. Pickers wrap instead of getting narrower. */
+const MIN_PICKER_WIDTH = 68;
 const DATE_PARTS = ['day', 'month', 'year'] as const;
 
 type DatePart = (typeof DATE_PARTS)[number];
@@ -47,6 +49,7 @@ const DateField = <Values extends FieldValues, Output>({
   maxYear,
 }: Props<Values, Output>): React.JSX.Element => {
   const {t} = useTranslation();
+  const flexBasis = MIN_PICKER_WIDTH * useWindowDimensions().fontScale;
   const {field, fieldState} = useController({control, name});
   const [year = '', month = '', day = ''] = String(field.value).split('-');
   const parts = {year, month, day};
@@ -75,7 +78,11 @@ const DateField = <Values extends FieldValues, Output>({
         {DATE_PARTS.map(part => (
           <View
             key={part}
-            style={[styles.box, fieldState.invalid && styles.invalid]}>
+            style={[
+              styles.box,
+              {flexBasis},
+              fieldState.invalid && styles.invalid,
+            ]}>
             <Picker
               accessibilityLabel={t('common.datePartLabel', {
                 label,
@@ -99,9 +106,9 @@ const DateField = <Values extends FieldValues, Output>({
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   box: {
-    flex: 1,
+    flexGrow: 1,
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     borderWidth: 2,

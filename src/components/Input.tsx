@@ -7,6 +7,7 @@ export interface InputProps extends TextInputProps {
   /** The name for screen readers. */
   label: string;
   isInvalid?: boolean;
+  leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -14,6 +15,7 @@ export interface InputProps extends TextInputProps {
 const Input = ({
   label,
   isInvalid,
+  leading,
   trailing,
   style,
   onFocus,
@@ -28,6 +30,7 @@ const Input = ({
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}>
+      {leading}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.placeholder}

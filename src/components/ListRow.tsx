@@ -1,12 +1,16 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
+import ActionRow from './ActionRow';
 import Card from './Card';
 import Text from './Text';
 import Touchable from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
-/** Below this width, at a font scale of 1, the action wraps under the content. */
-const MIN_CONTENT_WIDTH = 140;
+const MIN_CONTENT_WIDTH = 156;
+/** A title longer than this gets more width before the action is placed beside it. */
+const MAX_SHORT_TITLE_LENGTH = 30;
+const MIN_LONG_CONTENT_WIDTH = 210;
 
 interface Props {
   title: string;
@@ -37,11 +41,12 @@ const ListRow = ({
   onPress,
   children,
 }: PropsWithChildren<Props>): React.JSX.Element => {
-  const {fontScale} = useWindowDimensions();
-  const contentStyle = [
-    styles.content,
-    {flexBasis: MIN_CONTENT_WIDTH * fontScale},
-  ];
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wrapping];
+  const minContentWidth =
+    title.length > MAX_SHORT_TITLE_LENGTH
+      ? MIN_LONG_CONTENT_WIDTH
+      : MIN_CONTENT_WIDTH;
   const titleText = <Text variant="heading">{title}</Text>;
   const content = (
     <>
@@ -63,7 +68,7 @@ const ListRow = ({
   );
   return (
     <Card isTinted={isTinted}>
-      <View style={styles.row}>
+      <ActionRow minContentWidth={minContentWidth} action={action}>
         {onPress ? (
           <Touchable
             onPress={() => onPress()}
@@ -74,28 +79,19 @@ const ListRow = ({
         ) : (
           <View style={contentStyle}>{content}</View>
         )}
-        {action}
-      </View>
+      </ActionRow>
       {footer}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-  },
   content: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
+  wrapping: {flexWrap: 'wrap', rowGap: spacing.xs},
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

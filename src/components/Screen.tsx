@@ -1,4 +1,5 @@
-import type {PropsWithChildren} from 'react';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {type PropsWithChildren, useContext} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../theme';
@@ -16,10 +17,14 @@ const Screen = ({
   ...headerProps
 }: PropsWithChildren<Partial<ScreenHeaderProps>>): React.JSX.Element => {
   const insets = useSafeAreaInsets();
+  // The content ends at the floating tab bar, so that no row shows in the gap below it.
+  const marginBottom = useContext(BottomTabBarHeightContext);
   return (
     <View style={styles.fill}>
       <GradientBackground />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, {marginBottom}]}>
         <View
           style={[
             styles.content,

@@ -2,7 +2,7 @@ import {useNavigationState, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, spacing} from '../theme';
+import {MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, spacing} from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 import {useAppNavigation} from './useAppNavigation';
@@ -47,6 +47,7 @@ const ScreenHeader = ({
       <Text
         variant="title"
         role="heading"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         isCentered
         numberOfLines={2}
         style={styles.title}>

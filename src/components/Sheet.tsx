@@ -21,7 +21,13 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useToast} from '../contexts/ToastContext';
-import {colors, MIN_TOUCH_SIZE, radii, spacing} from '../theme';
+import {
+  colors,
+  MAX_HEADER_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../theme';
 import Text from './Text';
 import ToastHost from './ToastHost';
 
@@ -86,7 +92,11 @@ const Sheet = ({
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
-                <Text variant="title" role="heading" isCentered>
+                <Text
+                  variant="title"
+                  role="heading"
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  isCentered>
                   {title}
                 </Text>
               </View>

@@ -1,8 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../theme';
 import Card from './Card';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';
+
+/** At a font scale of 1. Tiles wrap instead of getting narrower. */
+const MIN_TILE_WIDTH = 60;
 
 export interface Stat {
   value: string;
@@ -12,26 +15,30 @@ export interface Stat {
   onPress?(): void;
 }
 
-const StatTiles = ({stats}: {stats: Stat[]}): React.JSX.Element => (
-  <View style={styles.row}>
-    {stats.map(({value, label, icon, iconColor, onPress}) => (
-      <Card key={label} onPress={onPress} style={styles.tile}>
-        {icon && <Icon name={icon} color={iconColor} />}
-        <Text variant="figure" isCentered>
-          {value}
-        </Text>
-        <Text variant="caption" isCentered style={styles.label}>
-          {label}
-        </Text>
-      </Card>
-    ))}
-  </View>
-);
+const StatTiles = ({stats}: {stats: Stat[]}): React.JSX.Element => {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <View style={styles.row}>
+      {stats.map(({value, label, icon, iconColor, onPress}) => (
+        <Card key={label} onPress={onPress} style={[styles.tile, {flexBasis}]}>
+          {icon && <Icon name={icon} color={iconColor} />}
+          <Text variant="figure" isCentered>
+            {value}
+          </Text>
+          <Text variant="caption" isCentered style={styles.label}>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.gap},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap},
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -1,10 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {useIsOffline} from '../contexts/RuntimeContext';
 import {colors, spacing} from '../theme';
+import ActionRow from './ActionRow';
 import Card from './Card';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const MIN_LABEL_WIDTH = 120;
 
 interface Props {
   label: string;
@@ -32,17 +35,21 @@ const SwitchRow = ({
         aria-busy={isSaving}
         accessibilityHint={hint}
         disabled={isOffline || isSaving}
-        onPress={() => onChange(!value)}
-        style={styles.row}>
-        <View style={styles.texts}>
-          <Text>{label}</Text>
-          <Text variant="caption">{hint}</Text>
-        </View>
-        <Icon
-          name={value ? 'toggle-switch' : 'toggle-switch-off'}
-          size={48}
-          color={value ? colors.primary : colors.outline}
-        />
+        onPress={() => onChange(!value)}>
+        <ActionRow
+          minContentWidth={MIN_LABEL_WIDTH}
+          action={
+            <Icon
+              name={value ? 'toggle-switch' : 'toggle-switch-off'}
+              size={48}
+              color={value ? colors.primary : colors.outline}
+            />
+          }>
+          <View style={styles.texts}>
+            <Text>{label}</Text>
+            <Text variant="caption">{hint}</Text>
+          </View>
+        </ActionRow>
       </Touchable>
     </Card>
   );
@@ -50,8 +57,7 @@ const SwitchRow = ({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.sm},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  texts: {flex: 1, gap: 2},
+  texts: {gap: 2},
 });
 
 export default SwitchRow;

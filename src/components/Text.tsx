@@ -2,6 +2,8 @@ import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {colors, textVariants} from '../theme';
 
 export const MAX_FONT_SCALE = 2;
+/** Keeps a four-digit amount on one line at a width of 320. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
 
 interface Props extends TextProps {
   variant?: keyof typeof textVariants;
@@ -17,7 +19,9 @@ const Text = ({
   ...textProps
 }: Props): React.JSX.Element => (
   <NativeText
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
+    maxFontSizeMultiplier={
+      variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE
+    }
     {...textProps}
     style={[
       styles.base,

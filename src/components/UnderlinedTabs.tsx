@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors} from '../theme';
+import {colors, MAX_HEADER_FONT_SCALE} from '../theme';
 import type {ChoiceProps} from './choice';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -18,6 +18,7 @@ const UnderlinedTabs = <Value,>(
         style={[styles.tab, value === props.value && styles.selected]}>
         <Text
           variant="strong"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           color={value === props.value ? colors.primary : colors.textMuted}
           isCentered>
           {label}

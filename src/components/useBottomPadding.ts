@@ -3,9 +3,9 @@ import {useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../theme';
 
-/** Returns the padding that lets scrolled content clear the floating tab bar or the home indicator. */
+/** Returns the padding below scrolled content. Without a tab bar, it includes the bottom safe area. */
 export const useBottomPadding = (): number => {
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
-  return (tabBarHeight ?? insets.bottom) + spacing.lg;
+  return (hasTabBar ? 0 : insets.bottom) + spacing.lg;
 };

@@ -57,6 +57,9 @@ export const shadows = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** Titles and tabs do not scroll, so they scale less to leave room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
+
 /** Each name is both the file name, for Android, and the PostScript name, for iOS. */
 export const fonts = {
   regular: 'Roboto-Regular',

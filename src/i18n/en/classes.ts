@@ -122,8 +122,10 @@ export const classes = {
     recentPeriod: 'Last {{dayCount}} days',
     totals: {
       attended: 'Attended',
-      noShow: 'No-shows',
-      lateCancel: 'Late cancels',
+      noShow_one: 'No-show',
+      noShow_other: 'No-shows',
+      lateCancel_one: 'Late cancel',
+      lateCancel_other: 'Late cancels',
     },
     attendedCount: '{{attendedCount}} attended',
     emptyTitle: 'No past bookings yet',

@@ -4,6 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import QueryView from '../../components/query/QueryView';
 import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
 import {useLeaderboard, useLeaderboardOptIn} from '../../queries/activity';
 import Podium, {PODIUM_SIZE} from './Podium';
@@ -13,6 +14,7 @@ const Leaderboard = (): React.JSX.Element => {
   const {t} = useTranslation();
   const query = useLeaderboard();
   const optIn = useLeaderboardOptIn();
+  const hasPodium = !useIsLargeText();
   return (
     <QueryView query={query}>
       {({items, me, weekStart, weekEnd}) => (
@@ -23,9 +25,8 @@ const Leaderboard = (): React.JSX.Element => {
               end: formatCalendarDate(weekEnd, DATE_PATTERNS.weekdayDate),
             })}
           </Text>
-          {items.length > 0 ? (
-            <Podium entries={items} />
-          ) : (
+          {hasPodium && items.length > 0 && <Podium entries={items} />}
+          {items.length === 0 && (
             <EmptyState
               icon="podium"
               title={t('activity.leaderboard.emptyTitle')}
@@ -38,7 +39,7 @@ const Leaderboard = (): React.JSX.Element => {
             label={t('activity.leaderboard.optIn')}
             hint={t('activity.leaderboard.optInHint')}
           />
-          {items.slice(PODIUM_SIZE).map((entry, index) => (
+          {items.slice(hasPodium ? PODIUM_SIZE : 0).map((entry, index) => (
             <RankRow key={index} entry={entry} />
           ))}
         </>

@@ -18,7 +18,7 @@ const RankRow = ({entry}: {entry: LeaderboardEntry}): React.JSX.Element => {
         <Text
           variant={entry.isMe ? 'heading' : 'body'}
           color={color}
-          numberOfLines={1}
+
           style={styles.name}>
           {getEntryName(t, entry)}
         </Text>

@@ -13,18 +13,23 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useMemo} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import ChipGroup from '../../components/ChipGroup';
 import Sheet from '../../components/Sheet';
+import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import {useToast} from '../../contexts/ToastContext';
 import {useBillingService} from '../../queries/billing/wallet';
 import {useGym} from '../../queries/gyms';
-import {textVariants} from '../../theme';
+import {spacing, textVariants} from '../../theme';
 
 const PRESET_UNITS = [10, 20, 50, 100];
 const DEFAULT_UNITS = 20;
 const MAX_AMOUNT_LENGTH = 20;
+
+const getCurrencySymbol = (currency: string): string =>
+  formatWholeUnits(0, currency).replace('0', '').trim();
 
 interface Props {
   initialAmountMinor?: number;
@@ -90,7 +95,12 @@ const TopUpSheet = ({
         inputMode="decimal"
         maxLength={MAX_AMOUNT_LENGTH}
         selectTextOnFocus
-        style={textVariants.title}
+        leading={
+          <Text variant="title" style={styles.currency}>
+            {getCurrencySymbol(currency)}
+          </Text>
+        }
+        style={styles.amount}
       />
       <Button
         needsConnection
@@ -106,5 +116,10 @@ const TopUpSheet = ({
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  currency: {paddingLeft: spacing.lg},
+  amount: {...textVariants.title, paddingHorizontal: spacing.xs},
+});
 
 export default TopUpSheet;

@@ -21,6 +21,7 @@ import BookingHistory from './BookingHistory';
 import BookingPill from './BookingPill';
 import CancelSheet from './CancelSheet';
 import ClassFacts from './ClassFacts';
+import ClassName, {getHeaderName} from './ClassName';
 import TagRow from './TagRow';
 
 const BookingDetail = ({
@@ -34,11 +35,15 @@ const BookingDetail = ({
   const isUpcoming =
     query.data !== undefined && isUpcomingBooking(query.data, now);
   return (
-    <Screen title={query.data?.session.name ?? t('classes.bookingTitle')}>
+    <Screen
+      title={
+        getHeaderName(query.data?.session.name) ?? t('classes.bookingTitle')
+      }>
       <QueryView query={query}>
         {booking => (
           <>
             <Card>
+              <ClassName name={booking.session.name} />
               <ClassFacts session={booking.session} />
               <TagRow>
                 <BookingPill booking={booking} now={now} />

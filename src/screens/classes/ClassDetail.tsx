@@ -16,6 +16,7 @@ import BookingPill from './BookingPill';
 import CancelSheet from './CancelSheet';
 import ClassCapacity from './ClassCapacity';
 import ClassFacts from './ClassFacts';
+import ClassName, {getHeaderName} from './ClassName';
 import TagRow from './TagRow';
 
 const ClassDetail = ({
@@ -28,11 +29,12 @@ const ClassDetail = ({
   const booking = query.data && findActiveBooking(query.data, bookings);
   const [bookingToCancel, setBookingToCancel] = useState<Booking>();
   return (
-    <Screen title={query.data?.name ?? t('classes.classTitle')}>
+    <Screen title={getHeaderName(query.data?.name) ?? t('classes.classTitle')}>
       <QueryView query={query}>
         {session => (
           <>
             <Card>
+              <ClassName name={session.name} />
               <ClassFacts session={session} />
               {!session.cancelled && <ClassCapacity session={session} />}
               {booking && (

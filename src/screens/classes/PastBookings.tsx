@@ -48,7 +48,9 @@ const PastBookings = (): React.JSX.Element => {
       <StatTiles
         stats={TOTAL_NAMES.map(name => ({
           value: String(totals?.recent[name] ?? '–'),
-          label: t(`classes.past.totals.${name}`),
+          label: t(`classes.past.totals.${name}`, {
+            count: totals?.recent[name] ?? 0,
+          }),
         }))}
       />
       <HorizontalScroll>
@@ -77,7 +79,7 @@ const PastBookings = (): React.JSX.Element => {
             Promise.all([query.refetch(options), refetchTotals(options)]),
         }}
         items={items}
-        header={header}
+        header={(filter !== undefined || items.length > 0) && header}
         getKey={booking => booking.id}
         getSection={({session: {date}}) => ({
           title: formatCalendarDate(date, DATE_PATTERNS.monthYear),

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {EmptyStateProps} from '../../components/EmptyState';
 import QueryList from '../../components/query/QueryList';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useUpcomingBookings} from '../../queries/classes/bookings';
 import {useSchedule, useScheduleFilter} from '../../queries/classes/schedule';
 import {useGymClock} from '../../queries/gymClock';
@@ -27,7 +28,10 @@ const Schedule = ({selectedDate, onSelectDate}: Props): React.JSX.Element => {
   const {query, classes} = useSchedule(date, filter);
   const {bookings} = useUpcomingBookings(now);
   const [bookingToCancel, setBookingToCancel] = useState<Booking>();
+  const isLargeText = useIsLargeText();
 
+  // With large text, the filters scroll with the list to leave it more height.
+  const filters = <ScheduleFilters filter={filter} onChange={setFilter} />;
   const empty: EmptyStateProps =
     filter.branchId || filter.category
       ? {
@@ -55,10 +59,11 @@ const Schedule = ({selectedDate, onSelectDate}: Props): React.JSX.Element => {
           .map(({session}) => session.date)}
         onSelect={onSelectDate}
       />
-      <ScheduleFilters filter={filter} onChange={setFilter} />
+      {!isLargeText && filters}
       <QueryList
         key={date}
         query={query}
+        header={isLargeText && filters}
         items={[
           ...classes.filter(session => !hasClassStarted(session, now)),
           ...classes.filter(session => hasClassStarted(session, now)),

@@ -8,6 +8,7 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {usePendingAction} from '../../components/usePendingAction';
 import {useIsOffline} from '../../contexts/RuntimeContext';
 import {joinDetails} from '../../i18n/format';
@@ -55,12 +56,14 @@ const UpcomingRow = ({
   const text = useClassText();
   const {id, session} = booking;
   const canCancel = canCancelBooking(booking, now);
+  const isLargeText = useIsLargeText();
+  const calendarButton = <CalendarButton key={id} booking={booking} />;
   return (
     <ListRow
       title={joinDetails(session.name, text.formatTime(session.startsAt))}
       subtitle={joinDetails(session.coachName, text.getBranchName(session))}
       leading={<DateTile date={session.date} />}
-      action={canCancel && <CalendarButton key={id} booking={booking} />}
+      action={canCancel && !isLargeText && calendarButton}
       onPress={() => navigation.navigate('BookingDetail', {id})}
       footer={
         <>
@@ -69,9 +72,12 @@ const UpcomingRow = ({
             <>
               <Divider />
               <View style={styles.footer}>
-                <Text variant="caption" style={styles.terms}>
+                <Text
+                  variant="caption"
+                  style={isLargeText ? styles.fullWidthTerms : styles.terms}>
                   {text.describeCancelTerms(booking, now)}
                 </Text>
+                {isLargeText && calendarButton}
                 <CancelButton
                   isCompact
                   booking={booking}
@@ -98,7 +104,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  terms: {flexGrow: 1, flexBasis: 120},
+  terms: {flex: 1},
+  fullWidthTerms: {width: '100%'},
 });
 
 export default UpcomingRow;

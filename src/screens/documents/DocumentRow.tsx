@@ -8,6 +8,7 @@ import {ActivityIndicator} from 'react-native';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {usePendingAction} from '../../components/usePendingAction';
 import {formatFullDate} from '../../i18n/format';
 import {colors} from '../../theme';
@@ -19,6 +20,7 @@ const DocumentRow = ({
   document: MemberDocument;
 }): React.JSX.Element => {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const openPdf = useOpenPdf(documentRoutes.downloadDocument, title);
   const {isPending, runAction} = usePendingAction(() =>
     openPdf.mutateAsync({
@@ -28,7 +30,7 @@ const DocumentRow = ({
   );
   return (
     <ListRow
-      leading={<IconTile icon="file-document-outline" />}
+      leading={!isLargeText && <IconTile icon="file-document-outline" />}
       title={title}
       subtitle={t('documents.issuedOn', {
         date: formatFullDate(issuedAt),
