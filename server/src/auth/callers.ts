@@ -11,7 +11,7 @@ export interface GymCaller {
   gymId: string;
   timezone: string;
   currency: string;
-  /** The server's time when the request was received. */
+  /** The server's time when the request was authenticated. */
   now: Date;
   /** The date of `now` in the gym's zone. */
   today: CalendarDate;
