@@ -125,6 +125,9 @@ body {
 .panel button {
   text-align: left;
 }
+.panel code {
+  white-space: nowrap;
+}
 .panel pre {
   font: inherit;
   white-space: pre-wrap;

@@ -19,6 +19,7 @@ test('check 12: a download shows an error toast offline and opens online', async
   await phone.setControls({isOffline: false});
   await phone.tapButton(/^Waiver/);
   await expect(phone.page.getByTitle('Waiver.pdf')).toBeVisible();
+  expect(await phone.getAlert('Check your connection').count()).toBe(0);
   await phone.tapButton('Share');
   expect((await phone.saveSharedFile()).content).toEqual(
     buildTextPdf('Waiver'),

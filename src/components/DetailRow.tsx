@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingVertical: 2,
   },
-  value: {flexGrow: 1, textAlign: 'right'},
+  value: {flexGrow: 1, maxWidth: '100%', textAlign: 'right'},
 });
 
 export default DetailRow;

@@ -2,8 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii} from '../theme';
 import Icon, {type IconName} from './Icon';
 
-const IconTile = ({icon}: {icon: IconName}): React.JSX.Element => (
-  <View style={styles.tile}>
+interface Props {
+  icon: IconName;
+  isOnTintedRow?: boolean;
+}
+
+const IconTile = ({icon, isOnTintedRow}: Props): React.JSX.Element => (
+  <View style={[styles.tile, isOnTintedRow && styles.onTintedRow]}>
     <Icon name={icon} />
   </View>
 );
@@ -17,6 +22,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.row,
   },
+  onTintedRow: {backgroundColor: colors.card},
 });
 
 export default IconTile;

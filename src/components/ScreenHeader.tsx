@@ -6,6 +6,7 @@ import {MAX_HEADER_FONT_SCALE, MIN_TOUCH_SIZE, spacing} from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 import {useAppNavigation} from './useAppNavigation';
+import {useIsLargeText} from './useIsLargeText';
 import {useLayoutWidth} from './useLayoutWidth';
 
 export interface ScreenHeaderProps {
@@ -37,13 +38,13 @@ const ScreenHeader = ({
   headerRight,
 }: ScreenHeaderProps): React.JSX.Element => {
   const {width: rightWidth, onLayout} = useLayoutWidth();
+  // Matching the width of the right side centres the title. Large text needs that width.
+  const minLeftWidth = useIsLargeText()
+    ? MIN_TOUCH_SIZE
+    : Math.max(rightWidth, MIN_TOUCH_SIZE);
   return (
     <View style={styles.header}>
-      {/* Matching the width of the right side keeps the title centred. */}
-      <View
-        style={[styles.side, {minWidth: Math.max(rightWidth, MIN_TOUCH_SIZE)}]}>
-        {headerLeft}
-      </View>
+      <View style={[styles.side, {minWidth: minLeftWidth}]}>{headerLeft}</View>
       <Text
         variant="title"
         role="heading"

@@ -9,8 +9,9 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {joinDetails} from '../../i18n/format';
-import {colors, toneColors} from '../../theme';
+import {colors, spacing, toneColors} from '../../theme';
 import Availability from './Availability';
 import BookButton from './BookButton';
 import BookingPill from './BookingPill';
@@ -35,6 +36,7 @@ const ScheduleRow = ({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const text = useClassText();
+  const isLargeText = useIsLargeText();
   const booking = findActiveBooking(session, bookings);
   const refusal = text.describeRefusal(session, now);
   const overlap = !refusal && findOverlappingBooking(session, bookings);
@@ -44,7 +46,7 @@ const ScheduleRow = ({
       subtitle={joinDetails(session.coachName, text.getBranchName(session))}
       onPress={() => navigation.navigate('ClassDetail', {id: session.id})}
       leading={
-        <View style={styles.time}>
+        <View style={isLargeText ? styles.timeLine : styles.timeColumn}>
           <Text variant="heading" color={colors.primary}>
             {text.formatTime(session.startsAt)}
           </Text>
@@ -100,7 +102,13 @@ const ScheduleRow = ({
 };
 
 const styles = StyleSheet.create({
-  time: {minWidth: 48, gap: 1},
+  timeColumn: {minWidth: 48, gap: 1},
+  timeLine: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
 });
 
 export default ScheduleRow;

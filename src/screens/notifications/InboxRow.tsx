@@ -34,7 +34,7 @@ const InboxRow = ({
   );
   return (
     <Card isTinted={!isUnread} onPress={onPress} style={styles.row}>
-      <IconTile icon={ICON_BY_TYPE[type]} />
+      <IconTile icon={ICON_BY_TYPE[type]} isOnTintedRow={!isUnread} />
       <View style={styles.texts}>
         <Text variant="heading">{title}</Text>
         <Text>{body}</Text>
