@@ -6,6 +6,7 @@ import {
 import {summarizeResults} from '@chalkspot/core/workouts/records';
 import {listResults} from '@chalkspot/core/workouts/results';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {FakeHttpError} from '../../dev/fakes/fakeApi';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
@@ -17,6 +18,9 @@ import {
   restartRuntime,
   startSignedInRuntime,
 } from './app';
+
+// The preset's TextInput lacks this method of the native one.
+TextInput.prototype.setSelection = jest.fn();
 
 /** Presses the control with the accessibility label or the text `name`. Role queries are too slow on a full logger. */
 export const pressControl = async name => {

@@ -36,6 +36,15 @@ describe('changing a number', () => {
     ).toMatchObject({inputMode: 'decimal', autoFocus: true});
   });
 
+  test('a tap on the row’s other input selects its text, so typing replaces it', async () => {
+    await renderLogger([['Bench press', 100, 12]]);
+    await typeInField('Bench press set 1 weight', '102.5');
+
+    fireEvent(screen.getByLabelText('Bench press set 1 reps'), 'focus');
+
+    expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 2);
+  });
+
   test('closing the keyboard returns to the steppers', async () => {
     await renderLogger(buildBenchSets(100));
     await typeInField('Bench press set 1 weight', '60');

@@ -1,6 +1,10 @@
 import Activity from '../screens/activity/Activity';
-import {Stack} from './stack';
+import {CHART_SCREEN_OPTIONS, Stack} from './stack';
 
 export const activityScreens = (
-  <Stack.Screen name="Activity" component={Activity} />
+  <Stack.Screen
+    name="Activity"
+    component={Activity}
+    options={CHART_SCREEN_OPTIONS}
+  />
 );

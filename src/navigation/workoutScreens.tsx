@@ -6,7 +6,7 @@ import ProgramDetail from '../screens/workouts/programs/ProgramDetail';
 import ExerciseProgress from '../screens/workouts/records/ExerciseProgress';
 import WorkoutSummary from '../screens/workouts/summary/WorkoutSummary';
 import Workouts from '../screens/workouts/Workouts';
-import {Stack} from './stack';
+import {CHART_SCREEN_OPTIONS, Stack} from './stack';
 
 /** In each tab's stack. */
 export const workoutScreens = (
@@ -14,7 +14,11 @@ export const workoutScreens = (
     <Stack.Screen name="Workouts" component={Workouts} />
     <Stack.Screen name="Program" component={ProgramDetail} />
     <Stack.Screen name="WorkoutDetail" component={WorkoutDetail} />
-    <Stack.Screen name="ExerciseProgress" component={ExerciseProgress} />
+    <Stack.Screen
+      name="ExerciseProgress"
+      component={ExerciseProgress}
+      options={CHART_SCREEN_OPTIONS}
+    />
   </>
 );
 

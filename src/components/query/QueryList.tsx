@@ -1,15 +1,15 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
+import {View} from 'react-native';
 import Button from '../Button';
 import EmptyState, {type EmptyStateProps} from '../EmptyState';
 import {scrollStyles} from '../ScrollContent';
-import SectionHeader, {type SectionHeaderProps} from '../SectionHeader';
+import type {SectionHeaderProps} from '../SectionHeader';
 import {useBottomPadding} from '../useBottomPadding';
 import LastUpdated from './LastUpdated';
 import QueryFallback from './QueryFallback';
+import QueryListRow, {listStyles} from './QueryListRow';
 import type {PagingStatus, QueryStatus} from './queryStatus';
 import Spinner from './Spinner';
 import {useQueryRefresh} from './useQueryRefresh';
@@ -78,10 +78,9 @@ const QueryList = <Item,>({
       previousItem === undefined ||
       getSection?.(previousItem)?.title !== section?.title;
     return (
-      <View style={styles.block}>
-        {section && startsSection && <SectionHeader {...section} />}
+      <QueryListRow section={startsSection ? section : undefined}>
         {renderItem(item)}
-      </View>
+      </QueryListRow>
     );
   };
 
@@ -101,7 +100,7 @@ const QueryList = <Item,>({
           maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={[scrollStyles.content, {paddingBottom}]}
           ListHeaderComponent={
-            header ? <View style={styles.block}>{header}</View> : null
+            header ? <View style={listStyles.block}>{header}</View> : null
           }
           ListEmptyComponent={
             hasData ? (
@@ -111,7 +110,7 @@ const QueryList = <Item,>({
             )
           }
           ListFooterComponent={
-            <View style={styles.block}>
+            <View style={listStyles.block}>
               {query.isFetchingNextPage && <Spinner />}
               {query.isFetchNextPageError && !query.isFetching && (
                 <Button
@@ -129,9 +128,5 @@ const QueryList = <Item,>({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  block: {gap: spacing.gap, paddingBottom: spacing.gap},
-});
 
 export default QueryList;

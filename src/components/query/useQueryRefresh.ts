@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
+import {STALE_TIME_MS} from '../../api/queryCache';
 import {useAppNavigation} from '../useAppNavigation';
 import {usePendingAction} from '../usePendingAction';
 import type {QueryStatus} from './queryStatus';
@@ -10,12 +11,14 @@ interface PullToRefreshProps {
 
 /** Refetches a stale `query` when its screen regains focus, and returns the pull-to-refresh props. */
 export const useQueryRefresh = ({
-  isStale,
+  dataUpdatedAt,
+  error,
   refetch,
 }: QueryStatus): PullToRefreshProps => {
   const navigation = useAppNavigation();
   const refetchIfStale = useEffectEvent(() => {
-    if (isStale) {
+    // Reading `isStale` would re-render the screen whenever its data turns stale.
+    if (error || Date.now() - dataUpdatedAt >= STALE_TIME_MS) {
       refetch({cancelRefetch: false});
     }
   });

@@ -2,8 +2,8 @@ export const workouts = {
   views: {programs: 'Programs', history: 'History', records: 'Records'},
   defaultTitle: 'Workout',
   unknownExercise: 'Exercise',
-  kg: '{{value}} kg',
-  lift: '{{weightKg}} kg × {{reps}}',
+  kg: '{{value}}\u00A0kg',
+  lift: '{{weightKg}}\u00A0kg\u00A0×\u00A0{{reps}}',
   shortLift: '{{weightKg}} × {{reps}}',
   minutes: '{{minutes}} min',
   hoursMinutes: '{{hours}} h {{minutes}} min',
@@ -16,9 +16,9 @@ export const workouts = {
   workoutCount_one: '{{count}} workout',
   workoutCount_other: '{{count}} workouts',
   target: '{{sets}} × {{reps}}',
-  weightedTarget: '{{sets}} × {{reps}} at {{weightKg}} kg',
+  weightedTarget: '{{sets}} × {{reps}} at {{weightKg}}\u00A0kg',
   coachTarget: 'Coach: {{target}}',
-  stats: {time: 'Time', sets: 'Sets', volume: 'Volume'},
+  stats: {time: 'Time', sets_one: 'Set', sets_other: 'Sets', volume: 'Volume'},
   storeFailed:
     'Your phone is full and we couldn’t reach your gym. Free some space or reconnect, then try again.',
   start: {

@@ -9,6 +9,7 @@ import {useShallow} from 'zustand/react/shallow';
 import Button from '../../components/Button';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
+import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useSession} from '../../contexts/SessionContext';
 import {usePrograms} from '../../queries/workouts';
@@ -18,28 +19,38 @@ import {useWorkoutStarter} from './useWorkoutStarter';
 
 const selectProgress = ({
   draft,
-}: DraftState): {draftTitle?: string; doneCount: number; setCount: number} => {
+}: DraftState): {doneCount: number; setCount: number} => {
   const sets = draft ? listDraftSets(draft) : [];
   return {
-    draftTitle: draft?.title,
     doneCount: sets.filter(isSetDone).length,
     setCount: sets.length,
   };
 };
 
+/** Subscribes apart from its card, which stays mounted under the logger while sets are ticked. */
+const DraftProgress = (): React.JSX.Element => {
+  const {t} = useTranslation();
+  const progress = useStore(
+    useSession().workouts.drafts.active,
+    useShallow(selectProgress),
+  );
+  return (
+    <Text variant="caption">{t('workouts.start.inProgress', progress)}</Text>
+  );
+};
+
 const ResumeCard = (): React.JSX.Element => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {draftTitle, doneCount, setCount} = useStore(
+  const draftTitle = useStore(
     useSession().workouts.drafts.active,
-    useShallow(selectProgress),
+    ({draft}) => draft?.title,
   );
   const title = getWorkoutTitle(t, draftTitle);
   const openLogger = (): void => navigation.navigate('WorkoutLogger');
   return (
     <ListRow
       title={title}
-      subtitle={t('workouts.start.inProgress', {doneCount, setCount})}
       leading={<IconTile icon="timer-play-outline" />}
       onPress={openLogger}
       action={
@@ -49,8 +60,9 @@ const ResumeCard = (): React.JSX.Element => {
           accessibilityLabel={t('workouts.start.resumeNamed', {title})}
           onPress={openLogger}
         />
-      }
-    />
+      }>
+      <DraftProgress />
+    </ListRow>
   );
 };
 

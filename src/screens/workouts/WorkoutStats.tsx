@@ -19,7 +19,10 @@ const WorkoutStats = ({
           label: t('workouts.stats.time'),
           value: formatMinutes(t, getDurationMinutes(overview)),
         },
-        {label: t('workouts.stats.sets'), value: String(overview.setCount)},
+        {
+          label: t('workouts.stats.sets', {count: overview.setCount}),
+          value: String(overview.setCount),
+        },
         {
           label: t('workouts.stats.volume'),
           value: formatVolume(t, overview.volumeKg),

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Screen from '../../components/Screen';
 import SegmentedSwitch from '../../components/SegmentedSwitch';
-import AttentionNotices from './history/AttentionNotices';
 import ExportButton from './history/ExportButton';
 import HistoryList from './history/HistoryList';
 import ProgramList from './programs/ProgramList';
@@ -25,7 +24,6 @@ const Workouts = (): React.JSX.Element => {
         value={view}
         onChange={setView}
       />
-      <AttentionNotices />
       {view === 'programs' && <ProgramList />}
       {view === 'history' && <HistoryList />}
       {view === 'records' && <RecordList />}

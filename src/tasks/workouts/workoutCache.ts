@@ -15,6 +15,7 @@ const {
   listExercises,
   listExerciseSummaries,
   listPrograms,
+  listTrendWorkouts,
   listWorkouts,
 } = workoutRoutes;
 
@@ -60,6 +61,11 @@ const prefetchRecentWorkouts = async (session: SessionBase): Promise<void> => {
     ...createPagedRouteQuery(api, listWorkouts, {query: {}}),
     pages: 1,
   });
+  // Without it, the chart would arrive after the cached rows and push them down.
+  const trendQuery = createRouteQuery(api, listTrendWorkouts, {});
+  if (!queryClient.getQueryData(trendQuery.queryKey)) {
+    await queryClient.prefetchQuery(trendQuery);
+  }
   const recentWorkouts =
     getFirstHistoryPage(session)?.items.slice(0, PREFETCHED_WORKOUT_COUNT) ??
     [];

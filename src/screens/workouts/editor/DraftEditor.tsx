@@ -7,6 +7,7 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import ScrollContent from '../../../components/ScrollContent';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {useDeferredItems} from '../../../components/useDeferredItems';
 import {useSession} from '../../../contexts/SessionContext';
 import {useToast} from '../../../contexts/ToastContext';
 import {useExercises, useExerciseSummaries} from '../../../queries/workouts';
@@ -18,6 +19,8 @@ import DiskNotice from './DiskNotice';
 import {type Editor, EditorContext} from './EditorContext';
 import ExerciseCard from './ExerciseCard';
 import {useScrollReveal} from './useScrollReveal';
+
+const INITIAL_CARD_COUNT = 2;
 
 interface Props {
   slot: DraftSlot;
@@ -34,6 +37,7 @@ const DraftEditor = ({slot, header}: Props): React.JSX.Element => {
     store,
     useShallow(({draft}) => draft?.entries.map(entry => entry.id) ?? []),
   );
+  const mountedIds = useDeferredItems(entryIds, INITIAL_CARD_COUNT);
   const {exercises} = useExercises();
   const {query, summaries} = useExerciseSummaries();
   // The summaries already include a workout under correction, so they are no baseline for it.
@@ -70,7 +74,7 @@ const DraftEditor = ({slot, header}: Props): React.JSX.Element => {
       <ScrollContent {...scrollProps}>
         <View ref={contentRef} collapsable={false} style={styles.entries}>
           {header}
-          {entryIds.map(entryId => (
+          {mountedIds.map(entryId => (
             <ExerciseCard
               key={entryId}
               entryId={entryId}
@@ -86,16 +90,20 @@ const DraftEditor = ({slot, header}: Props): React.JSX.Element => {
             />
           )}
         </View>
-        <Button
-          variant={entryIds.length === 0 ? 'primary' : 'secondary'}
-          icon="plus"
-          label={t('workouts.logger.addExercise')}
-          onPress={() => {
-            store.setState({selection: null});
-            navigation.navigate('ExercisePicker', {slot});
-          }}
-        />
-        <DiscardButton />
+        {mountedIds.length === entryIds.length && (
+          <>
+            <Button
+              variant={entryIds.length === 0 ? 'primary' : 'secondary'}
+              icon="plus"
+              label={t('workouts.logger.addExercise')}
+              onPress={() => {
+                store.setState({selection: null});
+                navigation.navigate('ExercisePicker', {slot});
+              }}
+            />
+            <DiscardButton />
+          </>
+        )}
       </ScrollContent>
     </EditorContext>
   );

@@ -1,5 +1,5 @@
 import {memo, useEffect, useRef} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {Platform, StyleSheet, TextInput} from 'react-native';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {
@@ -54,6 +54,16 @@ const NumberField = ({
     }
   }, [isSelected, isRowTyping]);
 
+  const selectOnFocus = (): void => {
+    // iOS applies `selectTextOnFocus` only in `focus()`, not on a tap or with `autoFocus`.
+    if (Platform.OS === 'ios') {
+      inputRef.current?.setSelection(0, text.length);
+    }
+    if (!isSelected) {
+      selectField(store, address, {isTyping: true});
+    }
+  };
+
   if (isRowTyping) {
     return (
       <TextInput
@@ -67,7 +77,7 @@ const NumberField = ({
         selectTextOnFocus
         maxLength={MAX_TEXT_LENGTH}
         maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-        onFocus={() => selectField(store, address, {isTyping: true})}
+        onFocus={selectOnFocus}
         onChangeText={nextText => setSelectedText(store, nextText)}
         onSubmitEditing={() =>
           field === 'weight'

@@ -13,6 +13,7 @@ import type {FieldSelection} from '../../../stores/workouts/draftStore';
 import {selectField} from '../../../stores/workouts/setEditing';
 import {colors, spacing} from '../../../theme';
 import {useEditor} from './EditorContext';
+import {MAX_COLUMN_FONT_SCALE} from './SetColumns';
 
 interface ActionProps extends AccessibilityProps {
   icon: IconName;
@@ -32,7 +33,10 @@ const Action = ({
 }: ActionProps): React.JSX.Element => (
   <Touchable aria-label={label} {...touchableProps} style={styles.action}>
     <Icon name={icon} size={20} color={colors.textMuted} />
-    <Text variant="label" color={colors.textMuted}>
+    <Text
+      variant="label"
+      maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+      color={colors.textMuted}>
       {label}
     </Text>
   </Touchable>

@@ -9,7 +9,7 @@ const COLUMNS_BY_SLOT = {
   correction: ['set', 'weight', 'reps', 'done'],
 } as const;
 
-/** Five columns must fit 320 points, so their text scales less than the rest. */
+/** A set's columns, its controls and the logger's bars must each fit 320 points, so their text scales less. */
 export const MAX_COLUMN_FONT_SCALE = 1.3;
 
 /** The headings above the set rows. */

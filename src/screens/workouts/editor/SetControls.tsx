@@ -18,6 +18,7 @@ import {colors, radii, spacing} from '../../../theme';
 import {formatStep} from '../format';
 import {useEditor} from './EditorContext';
 import SetActions from './SetActions';
+import {MAX_COLUMN_FONT_SCALE} from './SetColumns';
 
 const STEPS = {weight: [-2.5, -0.5, 0.5, 2.5], reps: [-1, 1]};
 
@@ -47,6 +48,7 @@ const ValueButton = ({
       color={colors.primary}
       isCentered
       numberOfLines={1}
+      maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
       adjustsFontSizeToFit>
       {label}
     </Text>

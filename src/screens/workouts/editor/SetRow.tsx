@@ -64,13 +64,14 @@ const SetRow = ({
   };
   const errorMessage = errors.weight ?? errors.reps;
 
+  // An error message pushes the controls down, so the row is revealed again.
   useEffect(() => {
     if (!selection) {
       return undefined;
     }
     revealView(containerRef.current);
     return () => revealView(null);
-  }, [selection, revealView]);
+  }, [selection, errorMessage, revealView]);
 
   return (
     <View ref={containerRef} collapsable={false}>

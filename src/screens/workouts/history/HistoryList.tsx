@@ -9,6 +9,7 @@ import {
   useTrendWorkouts,
 } from '../../../queries/workouts';
 import {useWorkoutStarter} from '../useWorkoutStarter';
+import AttentionNotices from './AttentionNotices';
 import HistoryRow from './HistoryRow';
 import TrendsCard from './TrendsCard';
 
@@ -28,8 +29,12 @@ const HistoryList = (): React.JSX.Element => {
         title: formatCalendarDate(date, DATE_PATTERNS.monthYear),
       })}
       header={
-        workouts.length > 0 &&
-        trendWorkouts && <TrendsCard workouts={trendWorkouts} />
+        <>
+          <AttentionNotices />
+          {workouts.length > 0 && trendWorkouts && (
+            <TrendsCard workouts={trendWorkouts} />
+          )}
+        </>
       }
       renderItem={workout => (
         <HistoryRow

@@ -86,13 +86,9 @@ const HistoryRow = ({
         (queueItem.refusalMessage === null ? (
           <StatusPill tone="info" label={t('workouts.sync.waiting')} />
         ) : (
-          <StatusPill
-            tone="bad"
-            label={joinDetails(
-              t('workouts.sync.refused'),
-              queueItem.refusalMessage,
-            )}
-          />
+          <Text variant="small" color={toneColors.bad.text}>
+            {joinDetails(t('workouts.sync.refused'), queueItem.refusalMessage)}
+          </Text>
         ))}
     </ListRow>
   );

@@ -6,7 +6,7 @@ import {
   type WeekTotals,
 } from '@chalkspot/core/workouts/trends';
 import type {TrendWorkout} from '@chalkspot/core/workouts/workoutSchemas';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card';
 import BarChart from '../../../components/charts/BarChart';
@@ -81,4 +81,4 @@ const TrendsCard = ({
   );
 };
 
-export default TrendsCard;
+export default memo(TrendsCard);

@@ -1,5 +1,4 @@
-import {findHeldRecord} from '@chalkspot/core/workouts/records';
-import {buildOverview, listEntries} from '@chalkspot/core/workouts/results';
+import {buildOverview} from '@chalkspot/core/workouts/results';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
@@ -7,19 +6,14 @@ import IconButton from '../../../components/IconButton';
 import QueryView from '../../../components/query/QueryView';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
-import {
-  useExercises,
-  useExerciseSummaries,
-  useWorkout,
-} from '../../../queries/workouts';
+import {useWorkout} from '../../../queries/workouts';
 import type {ScreenProps} from '../../../routes';
 import {colors} from '../../../theme';
-import {formatWorkoutDate, getExerciseName, getWorkoutTitle} from '../format';
+import {formatWorkoutDate, getWorkoutTitle} from '../format';
 import SyncNotice from '../SyncNotice';
 import {useWorkoutStarter} from '../useWorkoutStarter';
 import WorkoutStats from '../WorkoutStats';
-import DeleteWorkoutButton from './DeleteWorkoutButton';
-import EntryCard from './EntryCard';
+import WorkoutEntries from './WorkoutEntries';
 
 const WorkoutDetail = ({
   route: {
@@ -28,8 +22,6 @@ const WorkoutDetail = ({
 }: ScreenProps<'WorkoutDetail'>): React.JSX.Element => {
   const {t} = useTranslation();
   const {query, workout} = useWorkout(id);
-  const {exercises} = useExercises();
-  const {summaries} = useExerciseSummaries();
   const {startRepeat, startCorrection} = useWorkoutStarter();
   return (
     <Screen
@@ -63,15 +55,7 @@ const WorkoutDetail = ({
                 label={t('workouts.detail.repeat')}
                 onPress={() => startRepeat(content)}
               />
-              {listEntries(content).map(entry => (
-                <EntryCard
-                  key={entry.id}
-                  entry={entry}
-                  exerciseName={getExerciseName(t, exercises, entry.exerciseId)}
-                  record={findHeldRecord(summaries.get(entry.exerciseId), id)}
-                />
-              ))}
-              <DeleteWorkoutButton workoutId={id} />
+              <WorkoutEntries workout={content} />
             </>
           )}
         </QueryView>

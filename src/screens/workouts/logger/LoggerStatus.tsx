@@ -9,6 +9,7 @@ import Text from '../../../components/Text';
 import {useSession} from '../../../contexts/SessionContext';
 import type {DraftState} from '../../../stores/workouts/draftStore';
 import {colors, spacing} from '../../../theme';
+import {MAX_COLUMN_FONT_SCALE} from '../editor/SetColumns';
 import {formatClock, formatVolume, joinDetails} from '../format';
 import {useSecondsSince} from './clockHooks';
 
@@ -19,10 +20,14 @@ const selectTotals = ({
   return {setCount: lifts.length, volumeKg: sumVolumeKg(lifts)};
 };
 
-const ElapsedTime = ({startedAt}: {startedAt: string}): React.JSX.Element => (
-  <Text variant="caption">
-    {formatClock(useSecondsSince(Date.parse(startedAt)))}
+const StatusText = ({children}: {children: string}): React.JSX.Element => (
+  <Text variant="caption" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
+    {children}
   </Text>
+);
+
+const ElapsedTime = ({startedAt}: {startedAt: string}): React.JSX.Element => (
+  <StatusText>{formatClock(useSecondsSince(Date.parse(startedAt)))}</StatusText>
 );
 
 const Totals = (): React.JSX.Element => {
@@ -32,12 +37,12 @@ const Totals = (): React.JSX.Element => {
     useShallow(selectTotals),
   );
   return (
-    <Text variant="caption">
+    <StatusText>
       {joinDetails(
         t('workouts.setCount', {count: setCount}),
         formatVolume(t, volumeKg),
       )}
-    </Text>
+    </StatusText>
   );
 };
 
@@ -57,9 +62,9 @@ const LoggerStatus = ({startedAt}: {startedAt: string}): React.JSX.Element => {
           size={16}
           color={colors.textMuted}
         />
-        <Text variant="caption">
+        <StatusText>
           {t(isStored ? 'workouts.logger.saved' : 'workouts.logger.notSaved')}
-        </Text>
+        </StatusText>
       </View>
     </View>
   );

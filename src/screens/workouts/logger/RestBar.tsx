@@ -9,6 +9,7 @@ import Touchable from '../../../components/Touchable';
 import {useSession} from '../../../contexts/SessionContext';
 import {REST_STEP_SECONDS} from '../../../stores/workouts/restTimer';
 import {colors, radii, shadows, spacing} from '../../../theme';
+import {MAX_COLUMN_FONT_SCALE} from '../editor/SetColumns';
 import {formatClock, formatStep} from '../format';
 import {useSecondsUntil} from './clockHooks';
 
@@ -26,7 +27,11 @@ const RestButtons = memo((): React.JSX.Element => {
     <View style={styles.buttons}>
       {buttons.map(({label, onPress}) => (
         <Touchable key={label} onPress={onPress} style={styles.button}>
-          <Text variant="strong" color={colors.onPrimary} isCentered>
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+            color={colors.onPrimary}
+            isCentered>
             {label}
           </Text>
         </Touchable>
@@ -54,6 +59,7 @@ const RestBar = (): React.JSX.Element | null => {
       <Text
         variant="figure"
         role="timer"
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         color={colors.onPrimary}
         style={styles.time}>
         {t('workouts.rest.remaining', {time: formatClock(remainingSeconds)})}

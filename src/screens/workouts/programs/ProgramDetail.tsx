@@ -4,17 +4,21 @@ import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/query/QueryView';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
+import {useDeferredItems} from '../../../components/useDeferredItems';
 import {usePrograms} from '../../../queries/workouts';
 import type {ScreenProps} from '../../../routes';
 import {useWorkoutStarter} from '../useWorkoutStarter';
 import ProgramDayCard from './ProgramDayCard';
 import ProgramProgress from './ProgramProgress';
 
+const INITIAL_CARD_COUNT = 3;
+
 const ProgramDetail = ({route}: ScreenProps<'Program'>): React.JSX.Element => {
   const {t} = useTranslation();
   const {query, programs} = usePrograms();
   const {startProgramDay} = useWorkoutStarter();
   const program = programs.find(({id}) => id === route.params.id);
+  const days = useDeferredItems(program?.days ?? [], INITIAL_CARD_COUNT);
   return (
     <Screen title={program?.title ?? t('workouts.programs.title')}>
       <QueryView query={query}>
@@ -29,7 +33,7 @@ const ProgramDetail = ({route}: ScreenProps<'Program'>): React.JSX.Element => {
                 </Text>
                 <ProgramProgress program={program} />
               </Card>
-              {program.days.map(day => (
+              {days.map(day => (
                 <ProgramDayCard
                   key={day.id}
                   program={program}

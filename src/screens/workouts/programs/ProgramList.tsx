@@ -6,6 +6,7 @@ import QueryList from '../../../components/query/QueryList';
 import {useAppNavigation} from '../../../components/useAppNavigation';
 import {usePrograms} from '../../../queries/workouts';
 import {colors} from '../../../theme';
+import AttentionNotices from '../history/AttentionNotices';
 import NextWorkoutCard from '../NextWorkoutCard';
 import {useWorkoutStarter} from '../useWorkoutStarter';
 import ProgramProgress from './ProgramProgress';
@@ -23,6 +24,7 @@ const ProgramList = (): React.JSX.Element => {
       getSection={() => ({title: t('workouts.programs.section')})}
       header={
         <>
+          <AttentionNotices />
           <NextWorkoutCard />
           {programs.length > 0 && (
             <Button

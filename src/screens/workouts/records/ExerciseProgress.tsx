@@ -1,28 +1,21 @@
 import {listRecords} from '@chalkspot/core/workouts/records';
 import {useTranslation} from 'react-i18next';
-import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import QueryList from '../../../components/query/QueryList';
 import Screen from '../../../components/Screen';
 import StatTiles from '../../../components/StatTiles';
-import StatusPill from '../../../components/StatusPill';
 import {
   useExerciseResults,
   useExercises,
   useExerciseSummaries,
 } from '../../../queries/workouts';
 import type {ScreenProps} from '../../../routes';
-import {
-  formatLift,
-  formatRecord,
-  formatWorkoutDate,
-  getExerciseName,
-} from '../format';
+import {formatRecord, formatWorkoutDate, getExerciseName} from '../format';
 import ProgressCard from './ProgressCard';
+import ResultRow from './ResultRow';
 
 const ExerciseProgress = ({
   route,
-  navigation,
 }: ScreenProps<'ExerciseProgress'>): React.JSX.Element => {
   const {t} = useTranslation();
   const {exerciseId} = route.params;
@@ -52,27 +45,7 @@ const ExerciseProgress = ({
             {results.length > 0 && <ProgressCard exerciseId={exerciseId} />}
           </>
         }
-        renderItem={({workoutId, date, sets, isRecord}) => {
-          const workingSets = sets.filter(set => !set.warmUp);
-          return (
-            <ListRow
-              isTinted
-              title={formatWorkoutDate(date)}
-              subtitle={(workingSets.length > 0 ? workingSets : sets)
-                .map(set => formatLift(t, set, 'shortLift'))
-                .join(', ')}
-              trailing={
-                isRecord && (
-                  <StatusPill
-                    tone="warning"
-                    label={t('workouts.progress.record')}
-                  />
-                )
-              }
-              onPress={() => navigation.push('WorkoutDetail', {id: workoutId})}
-            />
-          );
-        }}
+        renderItem={result => <ResultRow result={result} />}
         empty={{
           icon: 'chart-line',
           title: t('workouts.progress.emptyTitle'),

@@ -1,6 +1,6 @@
 import {countDaysBetween} from '@chalkspot/core/time';
 import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card';
 import ChipGroup from '../../../components/ChipGroup';
@@ -46,7 +46,7 @@ const ProgressCard = ({
         />
       </HorizontalScroll>
       <Card>
-        {query.data ? (
+        {query.data || (query.error && points.length > 0) ? (
           <ProgressChart points={listRangePoints(range)} />
         ) : (
           <QueryFallback query={query} />
@@ -56,4 +56,4 @@ const ProgressCard = ({
   );
 };
 
-export default ProgressCard;
+export default memo(ProgressCard);

@@ -33,9 +33,50 @@ const listMainRecords = (
     })
     .sort((left, right) => compareOrigins(right.lift, left.lift));
 
-const RecordList = (): React.JSX.Element => {
+interface RowProps {
+  record: LocalSummary & LiftRecord;
+  exerciseName: string;
+  isProvisional: boolean;
+}
+
+const RecordRow = ({
+  record,
+  exerciseName,
+  isProvisional,
+}: RowProps): React.JSX.Element => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={exerciseName}
+      subtitle={joinDetails(
+        formatLift(t, record.lift),
+        formatWorkoutDate(record.lift.date),
+      )}
+      trailing={
+        <View style={styles.value}>
+          <Text variant="figure" color={colors.primary}>
+            {formatRecord(t, record)}
+          </Text>
+          <Text variant="caption">
+            {t(`workouts.records.shortKinds.${record.kind}`)}
+          </Text>
+        </View>
+      }
+      onPress={() =>
+        navigation.navigate('ExerciseProgress', {
+          exerciseId: record.exerciseId,
+        })
+      }>
+      {isProvisional && (
+        <StatusPill tone="warning" label={t('workouts.records.provisional')} />
+      )}
+    </ListRow>
+  );
+};
+
+const RecordList = (): React.JSX.Element => {
+  const {t} = useTranslation();
   const {exercises} = useExercises();
   const {query, summaries} = useExerciseSummaries();
   const records = useMemo(
@@ -48,34 +89,11 @@ const RecordList = (): React.JSX.Element => {
       items={records}
       getKey={record => record.exerciseId}
       renderItem={record => (
-        <ListRow
-          title={getExerciseName(t, exercises, record.exerciseId)}
-          subtitle={joinDetails(
-            formatLift(t, record.lift),
-            formatWorkoutDate(record.lift.date),
-          )}
-          trailing={
-            <View style={styles.value}>
-              <Text variant="figure" color={colors.primary}>
-                {formatRecord(t, record)}
-              </Text>
-              <Text variant="caption">
-                {t(`workouts.records.shortKinds.${record.kind}`)}
-              </Text>
-            </View>
-          }
-          onPress={() =>
-            navigation.navigate('ExerciseProgress', {
-              exerciseId: record.exerciseId,
-            })
-          }>
-          {(record.isProvisional || !query.data) && (
-            <StatusPill
-              tone="warning"
-              label={t('workouts.records.provisional')}
-            />
-          )}
-        </ListRow>
+        <RecordRow
+          record={record}
+          exerciseName={getExerciseName(t, exercises, record.exerciseId)}
+          isProvisional={record.isProvisional || !query.data}
+        />
       )}
       empty={{
         icon: 'trophy-outline',

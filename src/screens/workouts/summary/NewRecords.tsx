@@ -69,7 +69,12 @@ const NewRecords = ({
         <Text variant="heading" isCentered>
           {t('workouts.summary.newRecord')}
         </Text>
-        <Text variant="display" color={colors.primary}>
+        <Text
+          variant="display"
+          color={colors.primary}
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {mainRecord.value}
         </Text>
         <Text variant="caption" isCentered>
@@ -84,12 +89,14 @@ const NewRecords = ({
         <View key={key} accessible style={styles.otherRecord}>
           <Icon name="trophy" size={20} color={colors.trophy} />
           <View style={styles.texts}>
-            <Text variant="label">{name}</Text>
+            <View style={styles.titleRow}>
+              <Text variant="label">{name}</Text>
+              <Text variant="heading" color={colors.primary}>
+                {value}
+              </Text>
+            </View>
             <Text variant="caption">{detail}</Text>
           </View>
-          <Text variant="heading" color={colors.primary}>
-            {value}
-          </Text>
         </View>
       ))}
     </Card>
@@ -110,6 +117,13 @@ const styles = StyleSheet.create({
   },
   otherRecord: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   texts: {flex: 1},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });
 
 export default NewRecords;
