@@ -105,3 +105,20 @@ for (const [timezoneId, startedAt, expectedDay] of [
     ).toBeVisible();
   });
 }
+
+test('an exercise first logged offline has its chart', async ({
+  member,
+  phone,
+}) => {
+  await phone.signIn(member);
+  await logBenchSet(phone);
+  await phone.setControls({isOffline: true});
+  await finishWorkout(phone);
+
+  await openWorkoutsView(phone, 'Records');
+  await phone.tapButton(/^Bench press/);
+
+  await expect(
+    phone.page.getByRole('slider', {name: 'Progress chart'}),
+  ).toBeVisible();
+});

@@ -1,5 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Button from '../Button';
@@ -13,6 +19,9 @@ import QueryListRow, {listStyles} from './QueryListRow';
 import type {PagingStatus, QueryStatus} from './queryStatus';
 import Spinner from './Spinner';
 import {useQueryRefresh} from './useQueryRefresh';
+
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
 
 type ListQuery = QueryStatus & Partial<PagingStatus>;
 
@@ -63,6 +72,8 @@ const QueryList = <Item,>({
   const paddingBottom = useBottomPadding();
   const refreshProps = useQueryRefresh(query);
   const loadNextPage = useNextPageLoader(query);
+  // The first paint waits only for the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const hasData = query.data !== undefined || items.length > 0;
 
   const renderRow = ({
@@ -93,6 +104,7 @@ const QueryList = <Item,>({
           data={items}
           keyExtractor={getKey}
           renderItem={renderRow}
+          drawDistance={drawDistance}
           onEndReached={loadNextPage}
           onEndReachedThreshold={1}
           keyboardShouldPersistTaps="handled"

@@ -38,8 +38,9 @@ export const useUpcomingBookings = (
         ? refreshInterval
         : false,
   });
-  const bookings = (query.data ?? []).filter(booking =>
-    isUpcomingBooking(booking, now),
+  const bookings = useMemo(
+    () => (query.data ?? []).filter(booking => isUpcomingBooking(booking, now)),
+    [query.data, now],
   );
   return {query, bookings};
 };
