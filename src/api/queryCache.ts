@@ -14,7 +14,7 @@ const MAX_ENTRY_AGE_MS = 60 * DAY_MS;
 const MAX_PERSISTED_PAGE_COUNT = 10;
 /** Android cannot read back a value of about 2 MB, and a character takes up to 3 bytes. */
 const MAX_ENTRY_LENGTH = 600_000;
-export const STALE_TIME_MS = 10 * SECOND_MS;
+const STALE_TIME_MS = 10 * SECOND_MS;
 
 declare module '@tanstack/react-query' {
   interface Register {

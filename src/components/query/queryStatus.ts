@@ -3,6 +3,7 @@ export interface QueryStatus<Data = unknown> {
   data: Data | undefined;
   error: Error | null;
   isFetching: boolean;
+  isStale: boolean;
   dataUpdatedAt: number;
   refetch(options?: {cancelRefetch?: boolean}): Promise<unknown>;
 }

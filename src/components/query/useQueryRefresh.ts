@@ -1,5 +1,4 @@
 import {useEffect, useEffectEvent} from 'react';
-import {STALE_TIME_MS} from '../../api/queryCache';
 import {useAppNavigation} from '../useAppNavigation';
 import {usePendingAction} from '../usePendingAction';
 import type {QueryStatus} from './queryStatus';
@@ -11,14 +10,12 @@ interface PullToRefreshProps {
 
 /** Refetches a stale `query` when its screen regains focus, and returns the pull-to-refresh props. */
 export const useQueryRefresh = ({
-  dataUpdatedAt,
-  error,
+  isStale,
   refetch,
 }: QueryStatus): PullToRefreshProps => {
   const navigation = useAppNavigation();
   const refetchIfStale = useEffectEvent(() => {
-    // Reading `isStale` would re-render the screen whenever its data turns stale.
-    if (error || Date.now() - dataUpdatedAt >= STALE_TIME_MS) {
+    if (isStale) {
       refetch({cancelRefetch: false});
     }
   });

@@ -12,9 +12,10 @@ import ListRow from '../../components/ListRow';
 import Text from '../../components/Text';
 import {useAppNavigation} from '../../components/useAppNavigation';
 import {useSession} from '../../contexts/SessionContext';
+import {joinDetails} from '../../i18n/format';
 import {usePrograms} from '../../queries/workouts';
 import type {DraftState} from '../../stores/workouts/draftStore';
-import {getWorkoutTitle, joinDetails} from './format';
+import {getWorkoutTitle} from './format';
 import {useWorkoutStarter} from './useWorkoutStarter';
 
 const selectProgress = ({

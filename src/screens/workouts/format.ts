@@ -13,10 +13,6 @@ import type {ExercisesById} from '../../queries/workouts';
 // i18next's `number` format would construct an `Intl.NumberFormat` for every distinct value.
 const WEIGHT_FORMAT = new Intl.NumberFormat('en');
 
-export const joinDetails = (
-  ...details: (string | false | undefined)[]
-): string => details.filter(Boolean).join(' · ');
-
 export const getSignSymbol = (value: number): string => (value < 0 ? '−' : '+');
 
 export const formatStep = (step: number): string =>

@@ -9,15 +9,11 @@ import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import {useSession} from '../../../contexts/SessionContext';
 import {useToast} from '../../../contexts/ToastContext';
+import {joinDetails} from '../../../i18n/format';
 import type {ScreenProps} from '../../../routes';
 import DraftEditor from '../editor/DraftEditor';
 import {useDraftSubmission} from '../editor/useDraftSubmission';
-import {
-  formatMinutes,
-  formatWorkoutDate,
-  getWorkoutTitle,
-  joinDetails,
-} from '../format';
+import {formatMinutes, formatWorkoutDate, getWorkoutTitle} from '../format';
 import DetailsSheet from './DetailsSheet';
 
 const WorkoutCorrection = ({

@@ -13,6 +13,8 @@ import {useEditor} from './EditorContext';
 import {columnStyles, MAX_COLUMN_FONT_SCALE} from './SetColumns';
 
 const MAX_TEXT_LENGTH = 12;
+/** An input cannot shrink its text to fit, and `102.5` must fit at 320 points. */
+const MAX_INPUT_FONT_SCALE = 1.15;
 
 interface Props extends FieldAddress {
   setName: string;
@@ -76,7 +78,7 @@ const NumberField = ({
         autoFocus={isSelected}
         selectTextOnFocus
         maxLength={MAX_TEXT_LENGTH}
-        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         onFocus={selectOnFocus}
         onChangeText={nextText => setSelectedText(store, nextText)}
         onSubmitEditing={() =>

@@ -8,8 +8,9 @@ import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {joinDetails} from '../../../i18n/format';
 import {colors} from '../../../theme';
-import {formatLift, formatRecord, formatTarget, joinDetails} from '../format';
+import {formatLift, formatRecord, formatTarget} from '../format';
 import RecordLine from './RecordLine';
 
 interface Props {

@@ -12,6 +12,7 @@ import ListRow from '../../../components/ListRow';
 import StatusPill from '../../../components/StatusPill';
 import Text from '../../../components/Text';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {joinDetails} from '../../../i18n/format';
 import {
   type ExercisesById,
   useWorkoutQueueItem,
@@ -23,7 +24,6 @@ import {
   formatRecord,
   getExerciseName,
   getWorkoutTitle,
-  joinDetails,
 } from '../format';
 import RecordLine from './RecordLine';
 

@@ -12,9 +12,10 @@ import Card from '../../../components/Card';
 import BarChart from '../../../components/charts/BarChart';
 import ChipGroup from '../../../components/ChipGroup';
 import {DATE_PATTERNS} from '../../../i18n/datePatterns';
+import {joinDetails} from '../../../i18n/format';
 import {colors} from '../../../theme';
 import ChartReading from '../ChartReading';
-import {formatVolume, joinDetails} from '../format';
+import {formatVolume} from '../format';
 
 const METRICS = ['workoutCount', 'volumeKg'] as const;
 const CURRENT_WEEK_INDEX = TREND_WEEK_COUNT - 1;

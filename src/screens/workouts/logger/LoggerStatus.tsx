@@ -7,10 +7,11 @@ import {useShallow} from 'zustand/react/shallow';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import {useSession} from '../../../contexts/SessionContext';
+import {joinDetails} from '../../../i18n/format';
 import type {DraftState} from '../../../stores/workouts/draftStore';
 import {colors, spacing} from '../../../theme';
 import {MAX_COLUMN_FONT_SCALE} from '../editor/SetColumns';
-import {formatClock, formatVolume, joinDetails} from '../format';
+import {formatClock, formatVolume} from '../format';
 import {useSecondsSince} from './clockHooks';
 
 const selectTotals = ({

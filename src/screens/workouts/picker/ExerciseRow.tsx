@@ -6,7 +6,8 @@ import {findTopLift} from '@chalkspot/core/workouts/records';
 import {useTranslation} from 'react-i18next';
 import ListRow from '../../../components/ListRow';
 import StatusPill from '../../../components/StatusPill';
-import {formatLift, joinDetails} from '../format';
+import {joinDetails} from '../../../i18n/format';
+import {formatLift} from '../format';
 
 interface Props {
   exercise: Exercise;

@@ -10,8 +10,9 @@ import DetailRow from '../../../components/DetailRow';
 import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
 import StatusPill from '../../../components/StatusPill';
+import {joinDetails} from '../../../i18n/format';
 import {useExercises} from '../../../queries/workouts';
-import {formatTarget, getExerciseName, joinDetails} from '../format';
+import {formatTarget, getExerciseName} from '../format';
 
 interface Props {
   program: Program;

@@ -11,14 +11,10 @@ import type {AxisLabel} from '../../../components/charts/ChartFrame';
 import LineChart, {type LineSeries} from '../../../components/charts/LineChart';
 import Text from '../../../components/Text';
 import {DATE_PATTERNS} from '../../../i18n/datePatterns';
+import {joinDetails} from '../../../i18n/format';
 import {colors} from '../../../theme';
 import ChartReading from '../ChartReading';
-import {
-  formatLift,
-  formatRecordValue,
-  formatWorkoutDate,
-  joinDetails,
-} from '../format';
+import {formatLift, formatRecordValue, formatWorkoutDate} from '../format';
 
 const LABEL_POSITIONS = [0, 1 / 3, 2 / 3, 1];
 /** A longer axis is labelled by month and year. */

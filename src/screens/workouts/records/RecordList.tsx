@@ -12,6 +12,7 @@ import QueryList from '../../../components/query/QueryList';
 import StatusPill from '../../../components/StatusPill';
 import Text from '../../../components/Text';
 import {useAppNavigation} from '../../../components/useAppNavigation';
+import {joinDetails} from '../../../i18n/format';
 import {useExercises, useExerciseSummaries} from '../../../queries/workouts';
 import {colors} from '../../../theme';
 import {
@@ -19,7 +20,6 @@ import {
   formatRecord,
   formatWorkoutDate,
   getExerciseName,
-  joinDetails,
 } from '../format';
 
 /** Returns the most prominent record of each exercise, newest first. */

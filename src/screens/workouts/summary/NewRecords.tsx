@@ -7,6 +7,7 @@ import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
+import {joinDetails} from '../../../i18n/format';
 import {useExercises} from '../../../queries/workouts';
 import {colors, radii, spacing} from '../../../theme';
 import {
@@ -14,7 +15,6 @@ import {
   formatRecord,
   formatRecordValue,
   getExerciseName,
-  joinDetails,
 } from '../format';
 
 const describeImprovement = (
