@@ -2,7 +2,7 @@ export const workouts = {
   views: {programs: 'Programs', history: 'History', records: 'Records'},
   defaultTitle: 'Workout',
   unknownExercise: 'Exercise',
-  kg: '{{value}}\u00A0kg',
+  kg: '{{value}} kg',
   lift: '{{weightKg}}\u00A0kg\u00A0×\u00A0{{reps}}',
   shortLift: '{{weightKg}} × {{reps}}',
   minutes: '{{minutes}} min',

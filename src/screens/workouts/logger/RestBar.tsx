@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.xs,
     marginTop: -spacing.sm,
     marginHorizontal: -6,

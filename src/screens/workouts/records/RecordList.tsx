@@ -6,21 +6,10 @@ import {
 } from '@chalkspot/core/workouts/records';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import ListRow from '../../../components/ListRow';
 import QueryList from '../../../components/query/QueryList';
-import StatusPill from '../../../components/StatusPill';
-import Text from '../../../components/Text';
-import {useAppNavigation} from '../../../components/useAppNavigation';
-import {joinDetails} from '../../../i18n/format';
 import {useExercises, useExerciseSummaries} from '../../../queries/workouts';
-import {colors} from '../../../theme';
-import {
-  formatLift,
-  formatRecord,
-  formatWorkoutDate,
-  getExerciseName,
-} from '../format';
+import {getExerciseName} from '../format';
+import RecordRow from './RecordRow';
 
 /** Returns the most prominent record of each exercise, newest first. */
 const listMainRecords = (
@@ -32,48 +21,6 @@ const listMainRecords = (
       return record ? {...summary, ...record} : [];
     })
     .sort((left, right) => compareOrigins(right.lift, left.lift));
-
-interface RowProps {
-  record: LocalSummary & LiftRecord;
-  exerciseName: string;
-  isProvisional: boolean;
-}
-
-const RecordRow = ({
-  record,
-  exerciseName,
-  isProvisional,
-}: RowProps): React.JSX.Element => {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <ListRow
-      title={exerciseName}
-      subtitle={joinDetails(
-        formatLift(t, record.lift),
-        formatWorkoutDate(record.lift.date),
-      )}
-      trailing={
-        <View style={styles.value}>
-          <Text variant="figure" color={colors.primary}>
-            {formatRecord(t, record)}
-          </Text>
-          <Text variant="caption">
-            {t(`workouts.records.shortKinds.${record.kind}`)}
-          </Text>
-        </View>
-      }
-      onPress={() =>
-        navigation.navigate('ExerciseProgress', {
-          exerciseId: record.exerciseId,
-        })
-      }>
-      {isProvisional && (
-        <StatusPill tone="warning" label={t('workouts.records.provisional')} />
-      )}
-    </ListRow>
-  );
-};
 
 const RecordList = (): React.JSX.Element => {
   const {t} = useTranslation();
@@ -103,9 +50,5 @@ const RecordList = (): React.JSX.Element => {
     />
   );
 };
-
-const styles = StyleSheet.create({
-  value: {alignItems: 'flex-end', maxWidth: '50%'},
-});
 
 export default RecordList;

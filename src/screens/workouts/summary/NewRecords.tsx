@@ -69,12 +69,7 @@ const NewRecords = ({
         <Text variant="heading" isCentered>
           {t('workouts.summary.newRecord')}
         </Text>
-        <Text
-          variant="display"
-          color={colors.primary}
-          isCentered
-          numberOfLines={1}
-          adjustsFontSizeToFit>
+        <Text variant="display" color={colors.primary} isCentered>
           {mainRecord.value}
         </Text>
         <Text variant="caption" isCentered>
