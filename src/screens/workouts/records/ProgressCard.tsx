@@ -1,4 +1,4 @@
-import {countDaysBetween} from '@chalkspot/core/time';
+import {addCalendarDays} from '@chalkspot/core/time';
 import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +10,7 @@ import {useProgressPoints} from '../../../queries/workouts';
 import ProgressChart from './ProgressChart';
 
 const RANGES = ['month', 'quarter', 'year', 'all'] as const;
-const RANGE_DAY_COUNTS = {month: 31, quarter: 92, year: 366, all: Infinity};
+const RANGE_DAY_COUNTS = {month: 31, quarter: 92, year: 366};
 
 type Range = (typeof RANGES)[number];
 
@@ -23,10 +23,13 @@ const ProgressCard = ({
   const {query, points} = useProgressPoints(exerciseId);
   const [chosenRange, setChosenRange] = useState<Range>();
   const today = getLocalDate(new Date());
-  const listRangePoints = (range: Range): typeof points =>
-    points.filter(
-      ({date}) => countDaysBetween(date, today) <= RANGE_DAY_COUNTS[range],
-    );
+  const listRangePoints = (range: Range): typeof points => {
+    if (range === 'all') {
+      return points;
+    }
+    const firstDate = addCalendarDays(today, -RANGE_DAY_COUNTS[range]);
+    return points.filter(({date}) => date >= firstDate);
+  };
   const range =
     chosenRange ??
     (points.length > 0 && listRangePoints('quarter').length === 0
