@@ -2,7 +2,7 @@ import {connectDatabase} from '@chalkspot/server/database/connection';
 import pg from 'pg';
 
 /** DATABASE_URL, or else PostgreSQL on localhost as the current user. */
-export const POSTGRES_URL =
+const POSTGRES_URL =
   process.env.DATABASE_URL ?? 'postgres://localhost/postgres';
 
 export const buildDatabaseUrl = (databaseName: string): string => {
@@ -11,7 +11,7 @@ export const buildDatabaseUrl = (databaseName: string): string => {
   return url.href;
 };
 
-export const runStatement = async (
+const runStatement = async (
   databaseUrl: string,
   statement: string,
 ): Promise<void> => {
