@@ -8,6 +8,7 @@ import {useIsLargeText} from '../../components/useIsLargeText';
 import {DATE_PATTERNS} from '../../i18n/datePatterns';
 import {useLeaderboard, useLeaderboardOptIn} from '../../queries/activity';
 import Podium, {PODIUM_SIZE} from './Podium';
+import RankList from './RankList';
 import RankRow from './RankRow';
 
 const Leaderboard = (): React.JSX.Element => {
@@ -39,9 +40,7 @@ const Leaderboard = (): React.JSX.Element => {
             label={t('activity.leaderboard.optIn')}
             hint={t('activity.leaderboard.optInHint')}
           />
-          {items.slice(hasPodium ? PODIUM_SIZE : 0).map((entry, index) => (
-            <RankRow key={index} entry={entry} />
-          ))}
+          <RankList entries={items.slice(hasPodium ? PODIUM_SIZE : 0)} />
         </>
       )}
     </QueryView>

@@ -1,4 +1,5 @@
 import type {LeaderboardEntry} from '@chalkspot/core/activity/contract';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
@@ -18,7 +19,6 @@ const RankRow = ({entry}: {entry: LeaderboardEntry}): React.JSX.Element => {
         <Text
           variant={entry.isMe ? 'heading' : 'body'}
           color={color}
-
           style={styles.name}>
           {getEntryName(t, entry)}
         </Text>
@@ -40,4 +40,4 @@ const styles = StyleSheet.create({
   name: {flex: 1},
 });
 
-export default RankRow;
+export default memo(RankRow);
