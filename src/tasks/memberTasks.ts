@@ -1,7 +1,7 @@
 import type {Unsubscribe} from '../services/unsubscribe';
 import {startHealthSync} from './activity/healthSync';
-import {startBillingTasks} from './billing/billingTasks';
 import {startClassTasks} from './classes/classTasks';
+import {startListPrefetch} from './listPrefetch';
 import type {MemberSession} from './memberSession';
 import {combineUnsubscribes} from './syncTriggers';
 import {startWorkoutTasks} from './workouts/workoutTasks';
@@ -12,6 +12,6 @@ export const startMemberTasks = (session: MemberSession): Unsubscribe =>
     session.push.register(),
     startClassTasks(session),
     startWorkoutTasks(session),
-    startBillingTasks(session),
+    startListPrefetch(session),
     startHealthSync(session),
   ]);
