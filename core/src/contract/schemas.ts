@@ -30,9 +30,26 @@ export const dateSchema = z.iso
   .date('Use a real date, written as YYYY-MM-DD.')
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
+/** Accepts the spellings of SQL and strftime: a space for `T`, and offsets such as `+01` and `+0100`. */
+const normalizeInstant = (text: string): string =>
+  text
+    .trim()
+    .replace(' ', 'T')
+    .replace(
+      /([+-]\d\d)(\d\d)?$/,
+      (_match, hours: string, minutes = '00') => `${hours}:${minutes}`,
+    );
+
 /** An ISO 8601 instant with `Z` or an offset. Responses always use `Z`. */
-export const instantSchema = z.iso
-  .datetime({offset: true, error: 'Use an ISO 8601 time with Z or an offset.'})
+export const instantSchema = z
+  .string()
+  .overwrite(normalizeInstant)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'Use an ISO 8601 time with Z or an offset.',
+    }),
+  )
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
   .refine(
     isStorableInstant,
