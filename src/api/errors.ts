@@ -22,6 +22,10 @@ export class ApiError extends Error {
 /** No response arrived. The server may or may not have applied the request. */
 export class ConnectionError extends Error {}
 
+/** True for a failed request, as opposed to a fault in the app. */
+export const isRequestError = (error: unknown): boolean =>
+  error instanceof ApiError || error instanceof ConnectionError;
+
 export const hasErrorCode = (error: unknown, code: string): error is ApiError =>
   error instanceof ApiError && error.code === code;
 

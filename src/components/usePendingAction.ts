@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {ApiError, ConnectionError} from '../api/errors';
+import {isRequestError} from '../api/errors';
 
 interface PendingAction {
   isPending: boolean;
@@ -25,7 +25,7 @@ export const usePendingAction = (action: () => unknown): PendingAction => {
     try {
       await result;
     } catch (error) {
-      if (!(error instanceof ApiError || error instanceof ConnectionError)) {
+      if (!isRequestError(error)) {
         throw error;
       }
     } finally {

@@ -2,7 +2,7 @@ import {classRoutes} from '@chalkspot/core/classes/contract';
 import {listScheduleDates} from '@chalkspot/core/classes/rules';
 import {getCalendarDate, HOUR_MS} from '@chalkspot/core/time';
 import {QueryObserver} from '@tanstack/react-query';
-import {ApiError, ConnectionError} from '../../api/errors';
+import {isRequestError} from '../../api/errors';
 import {createRouteQuery, getRouteKey} from '../../api/routeQueries';
 import type {Unsubscribe} from '../../services/unsubscribe';
 import {getServerNow} from '../../stores/networkStore';
@@ -69,7 +69,7 @@ export const startSchedulePrefetch = (session: SessionBase): Unsubscribe => {
   const requestPrefetch = (): void => {
     runSerially(() => prefetchSchedule(session)).catch(error => {
       // The next resume or reconnect repeats a failed request.
-      if (!(error instanceof ApiError || error instanceof ConnectionError)) {
+      if (!isRequestError(error)) {
         session.services.crashReporter.reportError(error);
       }
     });

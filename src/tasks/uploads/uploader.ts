@@ -1,6 +1,6 @@
 import {MEMBERSHIP_LAPSED_CODE} from '@chalkspot/core/membership/status';
 import {getRetryDelayMs} from '../../api/backoff';
-import {ApiError, ConnectionError, describeError} from '../../api/errors';
+import {ApiError, describeError, isRequestError} from '../../api/errors';
 import type {Unsubscribe} from '../../services/unsubscribe';
 import type {QueueItem} from '../../stores/uploadQueue';
 import {getUploadKey, type Upload} from '../../stores/uploads';
@@ -26,7 +26,7 @@ const attemptSend = (
   uploadQueue.runWithSendLock(send).then(
     () => true,
     error => {
-      if (!(error instanceof ApiError || error instanceof ConnectionError)) {
+      if (!isRequestError(error)) {
         services.crashReporter.reportError(error);
       }
       return false;
