@@ -1,9 +1,8 @@
 import type {Wallet, WalletTxn} from '@chalkspot/core/billing/schemas';
 import type {Page} from '@chalkspot/core/contract/schemas';
-import {z} from 'zod';
 import type {GymCaller} from '../auth/callers';
 import type {Queryable} from '../database/connection';
-import {buildPage, decodeCursor, PAGE_SIZE} from '../http/paging';
+import {buildPage, decodeSequenceCursor, PAGE_SIZE} from '../http/paging';
 import {getBalanceMinor, WALLET_TXN_COLUMNS} from './ledger';
 import {findPaymentPageUrl} from './paymentPages';
 
@@ -40,11 +39,7 @@ export const listWalletTxns = async (
     .selectFrom('walletTxns')
     .select([...WALLET_TXN_COLUMNS, 'sequenceNumber'])
     .where(({and}) => and(owner))
-    .where(
-      'sequenceNumber',
-      '<',
-      decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER,
-    )
+    .where('sequenceNumber', '<', decodeSequenceCursor(cursor))
     .orderBy('sequenceNumber', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();

@@ -1,5 +1,5 @@
 import type {Page} from '@chalkspot/core/contract/schemas';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {HttpError} from './errors';
 
 export const PAGE_SIZE = 30;
@@ -24,6 +24,10 @@ export const decodeCursor = <Key>(
     );
   }
 };
+
+/** Returns the exclusive upper bound of a page ordered by descending sequence number. */
+export const decodeSequenceCursor = (cursor: string | undefined): number =>
+  decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
 
 /** Builds a page from `rows` that were selected with a limit of `pageSize + 1`. */
 export const buildPage = <Row>(

@@ -1,10 +1,9 @@
 import type {Page} from '@chalkspot/core/contract/schemas';
 import type {Notification} from '@chalkspot/core/notifications/contract';
-import {z} from 'zod';
 import type {MemberCaller} from '../auth/callers';
 import type {Queryable} from '../database/connection';
 import {createNotFoundError} from '../http/errors';
-import {buildPage, decodeCursor, PAGE_SIZE} from '../http/paging';
+import {buildPage, decodeSequenceCursor, PAGE_SIZE} from '../http/paging';
 import {requestDeviceSync} from './notifications';
 
 export const listNotifications = async (
@@ -12,8 +11,7 @@ export const listNotifications = async (
   memberId: string,
   cursor: string | undefined,
 ): Promise<Page<Notification>> => {
-  const beforeSequenceNumber =
-    decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const beforeSequenceNumber = decodeSequenceCursor(cursor);
   const rows = await db
     .selectFrom('notifications')
     .selectAll()

@@ -1,12 +1,11 @@
 import type {Page} from '@chalkspot/core/contract/schemas';
 import type {NewReview, Review} from '@chalkspot/core/reviews/contract';
-import {z} from 'zod';
 import type {MemberCaller} from '../auth/callers';
 import {findBookingStatus} from '../classes/bookings';
 import {getClass} from '../classes/schedule';
 import type {Queryable} from '../database/connection';
 import {HttpError} from '../http/errors';
-import {buildPage, decodeCursor, PAGE_SIZE} from '../http/paging';
+import {buildPage, decodeSequenceCursor, PAGE_SIZE} from '../http/paging';
 
 const assertAttended = async (
   db: Queryable,
@@ -85,11 +84,7 @@ export const listReviews = async (
     .selectFrom('reviews')
     .selectAll()
     .where('gymId', '=', gymId)
-    .where(
-      'sequenceNumber',
-      '<',
-      decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER,
-    )
+    .where('sequenceNumber', '<', decodeSequenceCursor(cursor))
     .orderBy('sequenceNumber', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
