@@ -4,6 +4,7 @@ import {startClassTasks} from './classes/classTasks';
 import {startListPrefetch} from './listPrefetch';
 import type {MemberSession} from './memberSession';
 import {combineUnsubscribes} from './syncTriggers';
+import {startUploader} from './uploads/uploader';
 import {startWorkoutTasks} from './workouts/workoutTasks';
 
 /** Starts the work that runs while the app is open and the membership is not lapsed. */
@@ -11,6 +12,7 @@ export const startMemberTasks = (session: MemberSession): Unsubscribe =>
   combineUnsubscribes([
     session.push.register(),
     startClassTasks(session),
+    startUploader(session),
     startWorkoutTasks(session),
     startListPrefetch(session),
     startHealthSync(session),

@@ -1,13 +1,11 @@
 import type {Unsubscribe} from '../../services/unsubscribe';
 import type {MemberSession} from '../memberSession';
 import {combineUnsubscribes, subscribeToResume} from '../syncTriggers';
-import {startUploader} from '../uploads/uploader';
 import {startRestAlert} from './restAlert';
 import {startWorkoutPrefetch} from './workoutCache';
 
 export const startWorkoutTasks = (session: MemberSession): Unsubscribe =>
   combineUnsubscribes([
-    startUploader(session),
     startWorkoutPrefetch(session),
     startRestAlert(session),
     // The member may have left the app to free disk space.
