@@ -1,6 +1,6 @@
 import {activityRoutes} from '@chalkspot/core/activity/contract';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {getLocalDate} from '@chalkspot/core/time';
 
 export const buildStepReading = value => ({
   date: getLocalDate(new Date()),

@@ -3,6 +3,7 @@ import {UTCDateMini} from '@date-fns/utc';
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
+import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 
@@ -57,6 +58,10 @@ export const getCalendarDate = (
   instant: Instant,
   timezone: string,
 ): CalendarDate => formatInstant(instant, timezone, CALENDAR_DATE_PATTERN);
+
+/** Returns the date of `instant` in the device's zone. */
+export const getLocalDate = (instant: Date): CalendarDate =>
+  formatISO(instant, {representation: 'date'});
 
 export const addCalendarDays = (
   date: CalendarDate,

@@ -3,7 +3,7 @@ import {
   type ActivityMetric,
   type HealthReading,
 } from '@chalkspot/core/activity/days';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {getLocalDate} from '@chalkspot/core/time';
 import {
   AuthorizationRequestStatus,
   getRequestStatusForAuthorization,

@@ -4,8 +4,7 @@ import {
   mergeReadings,
   type TotalsByDate,
 } from '@chalkspot/core/activity/days';
-import type {CalendarDate} from '@chalkspot/core/time';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {type CalendarDate, getLocalDate} from '@chalkspot/core/time';
 import {
   useMutation,
   useQuery,

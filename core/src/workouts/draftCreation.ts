@@ -1,5 +1,4 @@
-import {formatISO} from 'date-fns/formatISO';
-import {type CalendarDate, HOUR_MS} from '../time';
+import {getLocalDate, HOUR_MS} from '../time';
 import {
   type Draft,
   type DraftEntry,
@@ -24,10 +23,6 @@ export interface EntrySource {
   target: Target | null;
   lastResult?: ExerciseResult | null;
 }
-
-/** Returns the date of `instant` in the device's zone. */
-export const getLocalDate = (instant: Date): CalendarDate =>
-  formatISO(instant, {representation: 'date'});
 
 const createDraftSet = (
   id: string,

@@ -1,5 +1,5 @@
 import {ACTIVITY_METRICS} from '@chalkspot/core/activity/days';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {getLocalDate} from '@chalkspot/core/time';
 import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
 import type {HealthAccess, HealthService} from '../../../src/services/health';
 import {

@@ -1,6 +1,5 @@
 import {ACTIVITY_DAY_COUNT} from '@chalkspot/core/activity/contract';
-import {addCalendarDays} from '@chalkspot/core/time';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {addCalendarDays, getLocalDate} from '@chalkspot/core/time';
 import {
   type Demo,
   DEMO_LOGINS,

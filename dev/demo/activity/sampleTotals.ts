@@ -1,6 +1,5 @@
 import type {ActivityTotals} from '@chalkspot/core/activity/days';
-import type {CalendarDate} from '@chalkspot/core/time';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {type CalendarDate, getLocalDate} from '@chalkspot/core/time';
 import {v5 as createNameUuid} from 'uuid';
 
 /** The health stand-in and Maya's demo history share this seed, so that they agree. */

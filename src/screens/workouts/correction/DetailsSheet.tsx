@@ -1,4 +1,4 @@
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {getLocalDate} from '@chalkspot/core/time';
 import {
   createDetailsSchema,
   type DraftDetails,

@@ -1,5 +1,5 @@
 import {workoutRoutes} from '@chalkspot/core/workouts/contract';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {getLocalDate} from '@chalkspot/core/time';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import {useSession} from '../../../contexts/SessionContext';

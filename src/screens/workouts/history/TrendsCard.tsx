@@ -1,5 +1,4 @@
-import {formatCalendarDate} from '@chalkspot/core/time';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {formatCalendarDate, getLocalDate} from '@chalkspot/core/time';
 import {
   listWeekTotals,
   TREND_WEEK_COUNT,

@@ -1,5 +1,4 @@
-import {addCalendarDays} from '@chalkspot/core/time';
-import {getLocalDate} from '@chalkspot/core/workouts/draftCreation';
+import {addCalendarDays, getLocalDate} from '@chalkspot/core/time';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card';
